@@ -1,0 +1,7 @@
+import buildServer from './buildServer.mjs';
+import { buildWeb } from './buildWeb.mjs';
+import { installLibraries } from './install.mjs';
+
+installLibraries();
+await buildServer();
+buildWeb();
