@@ -1,0 +1,82 @@
+import type { Column } from '../columns';
+import type { Cell } from '../formats/format';
+import { tidy, wordKey } from '../names';
+import { BadCell } from './badCell';
+import { dayOrderOf, readDay } from './days';
+import { readNumber } from './numbers';
+import { readTime } from './times';
+
+export { BadCell };
+export type Value = string | number | boolean;
+
+const MAX_TEXT_LENGTH = 500;
+const ROUNDED_BY_EXCEL = /^\d[.,]\d+E\+\d+$/i;
+const YES_OR_NO = {
+  yes: ['y', 'true', '1', '+', 'ha', 'да', 'истина'],
+  no: ['n', 'false', '0', '-', 'yoʻq', 'нет', 'ложь'],
+};
+
+function readText(cell: Cell, clean: (text: string) => string): string {
+  if (cell instanceof Date) {
+    throw new BadCell('was turned into a date by the spreadsheet; format the column as text');
+  }
+  const text = clean(String(cell));
+  if (text.includes('\uFFFD')) {
+    throw new BadCell('has unreadable letters; save the file as CSV UTF-8 or XLSX');
+  }
+  if (ROUNDED_BY_EXCEL.test(text)) {
+    throw new BadCell('lost its digits in the spreadsheet; format the column as text');
+  }
+  if (text.length > MAX_TEXT_LENGTH) throw new BadCell(`has over ${MAX_TEXT_LENGTH} characters`);
+  return text;
+}
+
+function choiceReader(choices: Record<string, readonly string[]>) {
+  const keyOf = (word: string) => wordKey(word) || tidy(word);
+  const byWord = new Map(
+    Object.entries(choices).flatMap(([choice, words]) =>
+      [choice, ...words].map((word) => [keyOf(word), choice] as const),
+    ),
+  );
+  return (cell: Cell) => {
+    const choice = byWord.get(keyOf(readText(cell, tidy)));
+    if (!choice) throw new BadCell(`is not one of: ${Object.keys(choices).join(', ')}`);
+    return choice;
+  };
+}
+
+function readerOf(column: Column, allCells: () => (Cell | undefined)[]): (cell: Cell) => Value {
+  switch (column.type) {
+    case 'text':
+      return (cell) => readText(cell, tidy);
+    case 'verbatim':
+      return (cell) => readText(cell, (text) => text.trim());
+    case 'time':
+      return readTime;
+    case 'integer':
+    case 'number':
+      return (cell) => readNumber(cell, column);
+    case 'choice':
+      return choiceReader(column.choices);
+    case 'boolean': {
+      const read = choiceReader(YES_OR_NO);
+      return (cell) => read(cell) === 'yes';
+    }
+    case 'day': {
+      const order = dayOrderOf(allCells());
+      return (cell) => readDay(cell, order);
+    }
+  }
+}
+
+/** Reads a column's cells, each distinct one once: a timetable repeats a few values many times. */
+export function cellReader(column: Column, allCells: () => (Cell | undefined)[]) {
+  const read = readerOf(column, allCells);
+  const known = new Map<Cell, Value>();
+  return (cell: Cell): Value => {
+    if (cell instanceof Date) return read(cell);
+    const value = known.get(cell) ?? read(cell);
+    known.set(cell, value);
+    return value;
+  };
+}

@@ -1,0 +1,123 @@
+import multipart from '@fastify/multipart';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyReply, type onRequestHookHandler } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@portal/contract/common';
+import { HOUR, MINUTE } from '@portal/contract/time';
+import { notFound } from '../errors';
+import type { Portal } from '../portal';
+import { sameSecret } from '../secrets';
+import { bearerToken, unauthorized } from './bearer';
+import { replyWithError } from './errorReplies';
+import { forgetOldWrites } from './once';
+import { prepareJsonReads } from './preparedJson';
+import type { Api, Feature } from './types';
+import { serveWebApp } from './webApp';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
+// Long enough for 20 MB over a poor signal.
+const REQUEST_TIMEOUT = 30 * MINUTE;
+
+interface AppParts {
+  features: readonly Feature[];
+  officeKey: string;
+  /** Sets the request's student and session, or refuses it. */
+  requireStudent: onRequestHookHandler;
+}
+
+async function registerPlugins(app: Api) {
+  const bearer = { type: 'http', scheme: 'bearer' } as const;
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'University Student Portal', version: '1' },
+      components: { securitySchemes: { student: bearer, office: bearer } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
+  await app.register(staticFiles, { serve: false, cacheControl: false, preCompressed: true });
+}
+
+/** A scope whose every route passes the guard, and says so in the OpenAPI document. */
+async function guardedScope(app: Api, caller: 'student' | 'office', guard: onRequestHookHandler) {
+  let api = app;
+  await app.register(
+    async (scope: Api) => {
+      scope.addHook('onRequest', guard);
+      scope.addHook('onRoute', (route) => {
+        route.schema = { ...route.schema, security: [{ [caller]: [] }], tags: [caller] };
+      });
+      api = scope;
+    },
+    { prefix: caller === 'office' ? '/office' : '' },
+  );
+  // Wrapped, because a Fastify instance is thenable.
+  return { api };
+}
+
+function serviceRoutes(app: Api, portal: Portal) {
+  const healthSchema = z.object({ status: z.literal('ok'), demo: z.boolean() });
+  app.get(
+    '/health',
+    { schema: { summary: 'Whether the server is ready', response: { 200: healthSchema } } },
+    async () => {
+      await portal.db.execute(sql`select 1`);
+      return { status: 'ok' as const, demo: portal.config.demo };
+    },
+  );
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+}
+
+export async function createApp(portal: Portal, parts: AppParts): Promise<{ app: Api }> {
+  const onError = replyWithError(portal.log);
+  const stamp = (reply: FastifyReply) =>
+    reply
+      .header(SERVER_TIME_HEADER, portal.clock.iso())
+      .header(UTC_OFFSET_HEADER, portal.settings.utcOffsetText)
+      .header('x-content-type-options', 'nosniff');
+
+  const app: Api = Fastify({
+    // Fastify's own log would record addresses, some of which hold a secret.
+    logger: false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT,
+    trustProxy: portal.settings.trustProxy,
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => void onError(error, request, stamp(reply)),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(onError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('route')));
+  app.decorateRequest('studentId', '');
+  app.decorateRequest('sessionId', '');
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (!stamp(reply).hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    prepareJsonReads.call(app, request, reply, payload, done);
+  });
+  await registerPlugins(app);
+
+  const student = await guardedScope(app, 'student', parts.requireStudent);
+  const office = await guardedScope(app, 'office', (request, _reply, done) => {
+    done(sameSecret(bearerToken(request), parts.officeKey) ? undefined : unauthorized());
+  });
+  serviceRoutes(app, portal);
+  if (portal.config.web) serveWebApp(app, portal);
+  for (const feature of parts.features) {
+    feature({ open: app, student: student.api, office: office.api }, portal);
+  }
+  portal.jobs.every(HOUR, 'forget old writes', () => forgetOldWrites(portal));
+  await app.ready();
+  return { app };
+}

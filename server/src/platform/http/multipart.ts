@@ -1,0 +1,38 @@
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { invalid, PortalError } from '../errors';
+
+const MEBIBYTE = 1024 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const EXPECTED_FORM = 'Send multipart/form-data with the file in the field "file".';
+
+export const fileTooLarge = (maxBytes: number) =>
+  new PortalError(413, 'file_too_large', `File over ${maxBytes / MEBIBYTE} MB.`);
+
+/** Errors of the form's parser carry no code, unlike those of the disk. */
+const asRefusal = (error: unknown) =>
+  error instanceof Error && 'syscall' in error
+    ? error
+    : invalid(`The form is malformed or was cut short. ${EXPECTED_FORM}`);
+
+/** Hands the request's one file to `consume` as a stream, and refuses it past `maxBytes`. */
+export async function receiveFile<T>(
+  request: FastifyRequest,
+  maxBytes: number,
+  consume: (part: MultipartFile) => Promise<T>,
+): Promise<T> {
+  if (!request.isMultipart()) throw new PortalError(415, 'unsupported_type', EXPECTED_FORM);
+  if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) {
+    throw fileTooLarge(maxBytes);
+  }
+  let part: MultipartFile | undefined;
+  try {
+    part = await request.file({ limits: { fileSize: maxBytes }, throwFileSizeLimit: false });
+    if (!part) throw invalid(EXPECTED_FORM);
+    const result = await consume(part);
+    if (part.file.truncated) throw fileTooLarge(maxBytes);
+    return result;
+  } catch (error) {
+    throw error instanceof PortalError ? error : asRefusal(error);
+  }
+}

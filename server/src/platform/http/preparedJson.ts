@@ -1,0 +1,48 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import type { FastifyReply, FastifyRequest, onSendHookHandler } from 'fastify';
+
+const COMPRESS_FROM_BYTES = 1024;
+const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
+
+/** A JSON reply with its ETag and compressed form, each computed once however often it is sent. */
+export class PreparedJson {
+  readonly body: Buffer;
+  private readonly etag: string;
+  private compressed?: Buffer;
+
+  constructor(json: string | Buffer) {
+    this.body = typeof json === 'string' ? Buffer.from(json) : json;
+    this.etag = `W/"${hash('sha1', this.body, 'base64url')}"`;
+  }
+
+  /** Sets the status and headers that suit the request, and returns the bytes to send. */
+  payloadFor(request: FastifyRequest, reply: FastifyReply): Buffer | null {
+    reply.header('etag', this.etag);
+    if (request.headers['if-none-match'] === this.etag) {
+      reply.status(304);
+      return null;
+    }
+    reply.type('application/json; charset=utf-8');
+    const accepted = request.headers['accept-encoding'];
+    if (this.body.length < COMPRESS_FROM_BYTES || !accepted || !ACCEPTS_GZIP.test(accepted)) {
+      return this.body;
+    }
+    reply.header('content-encoding', 'gzip');
+    return (this.compressed ??= gzipSync(this.body));
+  }
+
+  send(request: FastifyRequest, reply: FastifyReply): void {
+    void reply.send(this.payloadFor(request, reply) ?? undefined);
+  }
+}
+
+/** Gives every JSON read an ETag and compression. */
+export const prepareJsonReads: onSendHookHandler = (request, reply, payload, done) => {
+  const isJsonRead =
+    typeof payload === 'string' &&
+    request.method === 'GET' &&
+    reply.statusCode === 200 &&
+    String(reply.getHeader('content-type')).startsWith('application/json');
+  done(null, isJsonRead ? new PreparedJson(payload).payloadFor(request, reply) : payload);
+};
