@@ -1,0 +1,41 @@
+import { nameKey } from '../imports';
+import { newId } from '../platform/database/columns';
+import { isAnyOf, writeRows } from '../platform/database/queries';
+import type { Db, Tx } from '../platform/database/types';
+import { groups } from './tables';
+
+/** The ids of the groups with these names, by each name as given. Unknown ones are absent. */
+export async function findGroups(db: Db, names: Iterable<string>): Promise<Map<string, string>> {
+  const distinct = [...new Set(names)];
+  const rows = await db
+    .select()
+    .from(groups)
+    .where(isAnyOf(groups.key, distinct.map(nameKey)));
+  const idByKey = new Map(rows.map(({ key, id }) => [key, id]));
+  return new Map(
+    distinct.flatMap((name) => {
+      const id = idByKey.get(nameKey(name));
+      return id ? [[name, id]] : [];
+    }),
+  );
+}
+
+/** Creates the groups that are new, and returns the lookup from any of the names to its id. */
+export async function ensureGroups(tx: Tx, names: Iterable<string>) {
+  const distinct = [...new Set(names)];
+  const rows = distinct.map((name) => ({ id: newId(), name, key: nameKey(name) }));
+  await writeRows(tx, groups, rows, { onConflict: { key: ['key'], update: [] } });
+  const ids = await findGroups(tx, distinct);
+  return (name: string) => ids.get(name) as string;
+}
+
+const SUBGROUP_WORDS = /subgroup|kichik guruh|guruhcha|podguruh|подгруппа|подгр\.?|п\/г/g;
+const WHOLE_GROUP = /^(all|hammasi|barchasi|все|вся группа)?$/;
+
+/** "2", "2-kichik guruh" and "Подгруппа 2" are one subgroup. Null stands for the whole group. */
+export function subgroupName(text: string | null | undefined): string | null {
+  const name = nameKey(text ?? '')
+    .replace(SUBGROUP_WORDS, '')
+    .replace(/^[\s-]+|[\s-]+$/g, '');
+  return WHOLE_GROUP.test(name) ? null : name.toUpperCase();
+}

@@ -1,0 +1,2 @@
+export { notify, type Notice } from './notify';
+export { notificationsFeature } from './routes';

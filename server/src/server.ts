@@ -1,0 +1,38 @@
+import { studentGuard } from './accounts';
+import { FEATURES } from './features';
+import type { Config } from './platform/config';
+import { createApp } from './platform/http/app';
+import type { Api } from './platform/http/types';
+import { ensureOfficeKey } from './platform/officeKey';
+import { openPortal, type Portal } from './platform/portal';
+
+export interface Server {
+  app: Api;
+  portal: Portal;
+  officeKey: string;
+  /** Finishes the requests under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** A server that is ready to listen. */
+export async function createServer(config: Config): Promise<Server> {
+  const portal = await openPortal(config);
+  try {
+    const demo = config.demo ? await import('./demo') : undefined;
+    const officeKey = ensureOfficeKey(config.env, config.dataDir);
+    const { app } = await createApp(portal, {
+      features: [...FEATURES, ...(demo?.DEMO_FEATURES ?? [])],
+      requireStudent: studentGuard(portal),
+      officeKey,
+    });
+    await demo?.seedOnce(portal, app, officeKey);
+    const close = async () => {
+      await app.close();
+      await portal.close();
+    };
+    return { app, portal, officeKey, close };
+  } catch (error) {
+    await portal.close();
+    throw error;
+  }
+}
