@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { Portal } from 'react-native-paper';
+import { useStackOptions } from '@/hooks/useStackOptions';
+import { Errands } from './Errands';
+
+export function StudentLayout() {
+  const options = useStackOptions();
+  return (
+    <>
+      <Errands />
+      <Portal.Host>
+        <Stack screenOptions={options} />
+      </Portal.Host>
+    </>
+  );
+}

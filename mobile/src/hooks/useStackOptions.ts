@@ -1,0 +1,6 @@
+import { useColor } from './useColor';
+
+export const useStackOptions = () => ({
+  headerShown: false,
+  contentStyle: { backgroundColor: useColor('background') },
+});

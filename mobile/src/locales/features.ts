@@ -1,0 +1,4 @@
+export { common } from './common';
+export { navigation } from './navigation';
+export { signIn } from './signIn';
+export { timetable } from './timetable';

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { signedInSchema, studentSchema, type Login, type Student } from '@portal/contract/accounts';
+import { forgetCopies } from '@/storage/copies';
+import { deviceStorage, studentStorage } from '@/storage/storage';
+import { store } from '@/store';
+import { studentKnown, studentLeft } from '@/store/account';
+import { api } from '@/store/api';
+import { loadCopy } from '@/store/copies';
+import { timetableRead } from '@/store/reads/timetable';
+import { createEmitter } from '@/utils/emitter';
+import { fileShelf } from './fileShelf';
+import { restoreOutbox } from './outbox';
+import { dataOf } from './replies';
+import { beginSession, currentSession, dropSession, resumeSession, sessionExpiry } from './session';
+import { secretStore } from './secretStore';
+import { exchange } from './transport';
+
+const STUDENT_KEY = 'student';
+const UNREVOKED_KEY = 'portal.v1.unrevoked';
+
+/** Tells that a student's session is over on this phone, by their choice or not. */
+export const departures = createEmitter<[{ studentId: string; signedOut: boolean }]>();
+
+export async function rememberStudent(student: Student): Promise<void> {
+  store.dispatch(studentKnown(student));
+  await deviceStorage.writeIfPossible(STUDENT_KEY, student);
+}
+
+/** Loads what Today needs first, so that its first frame already has Now and Next. */
+const openShelves = (studentId: string) =>
+  Promise.all([store.dispatch(loadCopy(timetableRead)), restoreOutbox(studentId)]);
+
+function leave(signedOut: boolean) {
+  const { student } = store.getState().account;
+  if (!student) return;
+  store.dispatch(studentLeft({ expiredLogin: signedOut ? null : student.studentNo }));
+  store.dispatch(api.util.resetApiState());
+  departures.emit({ studentId: student.id, signedOut });
+}
+
+// Drafts and the outbox stay, for when the same student signs in again.
+sessionExpiry.subscribe(() => leave(false));
+
+/** Ends on the server the sessions that were signed out of, which may have been offline. */
+async function revokeSessions(...newTokens: string[]): Promise<void> {
+  const stored = z
+    .array(z.string())
+    .parse(JSON.parse((await secretStore.read(UNREVOKED_KEY)) ?? '[]'));
+  const tokens = [...stored, ...newTokens];
+  if (tokens.length === 0) return;
+  await secretStore.write(UNREVOKED_KEY, JSON.stringify(tokens));
+  for (const refreshToken of tokens) {
+    dataOf(
+      await exchange({ method: 'POST', path: '/auth/logout', body: { refreshToken } }),
+      z.unknown(),
+    );
+  }
+  await secretStore.remove(UNREVOKED_KEY);
+}
+const revokeWhenPossible = (...tokens: string[]) => void revokeSessions(...tokens).catch(() => {});
+
+export async function restoreAccount(): Promise<void> {
+  revokeWhenPossible();
+  const student = await deviceStorage.read(STUDENT_KEY, studentSchema);
+  if (!student) return;
+  if (await resumeSession(student.id)) {
+    await openShelves(student.id);
+    store.dispatch(studentKnown(student));
+  } else {
+    store.dispatch(studentLeft({ expiredLogin: student.studentNo }));
+  }
+}
+
+export async function signIn(body: Login): Promise<void> {
+  const reply = await exchange({ method: 'POST', path: '/auth/login', body });
+  const { student, ...tokens } = dataOf(reply, signedInSchema);
+  await beginSession(student.id, tokens);
+  await openShelves(student.id);
+  await rememberStudent(student);
+}
+
+/** Clears the student's data from the phone, unsent work included. */
+export async function signOut(): Promise<void> {
+  const session = currentSession();
+  if (!session) return;
+  revokeWhenPossible(session.refreshToken);
+  await dropSession();
+  leave(true);
+  forgetCopies(session.studentId);
+  await Promise.all([
+    deviceStorage.remove(STUDENT_KEY),
+    studentStorage(session.studentId).clear(),
+    fileShelf.clear(session.studentId),
+  ]);
+}

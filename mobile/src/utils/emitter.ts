@@ -1,0 +1,10 @@
+export function createEmitter<Arguments extends unknown[] = []>() {
+  const listeners = new Set<(...values: Arguments) => void>();
+  return {
+    subscribe(listener: (...values: Arguments) => void): () => void {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (...values: Arguments) => [...listeners].forEach((listener) => listener(...values)),
+  };
+}
