@@ -1,9 +1,20 @@
 import { academicsFeature } from './academics';
 import { accountsFeature } from './accounts';
+import { assignmentsFeature } from './assignments';
+import { attendanceFeature } from './attendance';
+import { chatFeature } from './chat';
+import { examsFeature } from './exams';
+import { facesFeature } from './faces';
+import { gradesFeature } from './grades';
 import { importsFeature } from './imports';
 import { liveFeature } from './live';
 import { notificationsFeature } from './notifications';
+import { paymentsFeature } from './payments';
 import type { Feature } from './platform/http/types';
+import { quizzesFeature } from './quizzes';
+import { retakesFeature } from './retakes';
+import { studentIdFeature } from './studentId';
+import { studyFeature } from './study';
 import { timetableFeature } from './timetable';
 import { uploadsFeature } from './uploads';
 
@@ -15,4 +26,15 @@ export const FEATURES: readonly Feature[] = [
   notificationsFeature,
   uploadsFeature,
   timetableFeature,
+  attendanceFeature,
+  studyFeature,
+  quizzesFeature,
+  gradesFeature,
+  assignmentsFeature,
+  chatFeature,
+  paymentsFeature,
+  retakesFeature,
+  studentIdFeature,
+  facesFeature,
+  examsFeature,
 ];

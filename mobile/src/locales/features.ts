@@ -1,4 +1,17 @@
+export { assignments } from './assignments';
+export { attendance } from './attendance';
+export { chat } from './chat';
 export { common } from './common';
+export { exams } from './exams';
+export { grades } from './grades';
+export { lock } from './lock';
 export { navigation } from './navigation';
+export { notifications } from './notifications';
+export { payments } from './payments';
+export { quizzes } from './quizzes';
+export { retakes } from './retakes';
+export { settings } from './settings';
 export { signIn } from './signIn';
+export { studentId } from './studentId';
+export { study } from './study';
 export { timetable } from './timetable';

@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { addBackupCommands } from './backup';
 import { addImportCommand } from './import';
+import { addPhotosCommand } from './photos';
 import { addReissueCommand } from './reissue';
 import { addServeCommand } from './serve';
 
@@ -8,6 +10,8 @@ const program = new Command('portal').description("The university's student port
 addServeCommand(program);
 addImportCommand(program);
 addReissueCommand(program);
+addPhotosCommand(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -10,10 +10,12 @@ import { useAppState } from '@/hooks/useAppState';
 import { usePaperTheme } from '@/hooks/usePaperTheme';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { boot } from '@/services/boot';
+import { startCrashReports } from '@/services/crashReports';
 import { store } from '@/store';
 import { FONTS } from '@/styles/fonts';
 
 void SplashScreen.preventAutoHideAsync();
+startCrashReports();
 const booted = boot();
 
 function Routes() {

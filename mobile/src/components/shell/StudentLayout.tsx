@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
 import { useStackOptions } from '@/hooks/useStackOptions';
+import { LockGate } from '../lock/LockGate';
 import { Errands } from './Errands';
 
 export function StudentLayout() {
@@ -8,9 +9,11 @@ export function StudentLayout() {
   return (
     <>
       <Errands />
-      <Portal.Host>
-        <Stack screenOptions={options} />
-      </Portal.Host>
+      <LockGate>
+        <Portal.Host>
+          <Stack screenOptions={options} />
+        </Portal.Host>
+      </LockGate>
     </>
   );
 }

@@ -1,0 +1,3 @@
+export function LockSetting() {
+  return null;
+}

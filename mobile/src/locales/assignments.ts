@@ -1,0 +1,3 @@
+import { defineStrings } from './defineStrings';
+
+export const assignments = defineStrings({ en: {}, ru: {}, uz: {} });

@@ -1,0 +1,3 @@
+import type { Feature } from '../platform/http/types';
+
+export const retakesFeature: Feature = () => {};
