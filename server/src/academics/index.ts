@@ -18,6 +18,7 @@ export {
 } from './students';
 export {
   ensureSubjects,
+  GROUPS_CHANGED,
   requireOwnSubject,
   studentsOfSubject,
   subjectById,

@@ -14,6 +14,9 @@ export interface SubjectName {
   name: string;
 }
 
+/** Its keys are the ids of groups whose semesters or subjects changed. */
+export const GROUPS_CHANGED = 'groups';
+
 export const subjectsOfGroups = (db: Db, groupIds: readonly string[]): Promise<Subject[]> =>
   db.select().from(subjects).where(isAnyOf(subjects.groupId, groupIds));
 

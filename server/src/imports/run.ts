@@ -47,7 +47,7 @@ export async function importFile(
   const { columns } = importerOf(portal, kind);
   const { clock } = portal;
   progress('reading', 0, 0);
-  const { rows, format, skipped, ignoredColumns } = await readInThread({
+  const { rows, format, skipped, ignoredColumns, partial } = await readInThread({
     bytes,
     kind,
     columns,
@@ -57,6 +57,9 @@ export async function importFile(
   if (rows.length + skipped.length === 0 && !options.absencesOnly) {
     refuseOn([{ cause: 'the file has no rows under its header' }]);
   }
+  if (partial && (options.absencesOnly || options.missing === 'cancel')) {
+    refuseOn([{ cause: `${partial}, so it cannot show what is missing; join the pages first` }]);
+  }
   const outcome = await storeRows(kind, rows, { portal, options, format, progress });
   const skippedRows = [...skipped, ...(outcome.skippedRows ?? [])];
   return {
@@ -64,6 +67,7 @@ export async function importFile(
     skipped: skippedRows.length,
     skippedRows: skippedRows.slice(0, MAX_SKIPPED_LISTED),
     ignoredColumns,
+    ...(partial && { warnings: [`${partial}; import the other pages too`] }),
     dryRun: options.dryRun,
   };
 }

@@ -1,13 +1,11 @@
 import type { ImportProblem } from '@portal/contract/imports';
 import { BadCell, cellReader, type Value } from './cells';
 import type { Column, Columns } from './columns';
-import { FORMATS } from './formats';
-import { decodeText, type Cell, type Sheet } from './formats/format';
+import { formatOf } from './formats';
+import { MAX_ROWS, type Cell, type Sheet } from './formats/format';
 import { checkHeader, columnNamer, findHeader, missingColumns } from './header';
 import { MAX_PROBLEMS_LISTED, UnreadableFile } from './problems';
 
-export const MAX_ROWS = 500_000;
-const OPENING_BYTES = 1024;
 const QUOTED_LENGTH = 40;
 
 export interface TableRequest {
@@ -24,6 +22,7 @@ export interface Table {
   skipped: ImportProblem[];
   /** Headers that name no column, so that a misspelt one does not pass unseen. */
   ignoredColumns: string[];
+  partial?: string;
   problems: ImportProblem[];
 }
 
@@ -36,15 +35,18 @@ function describeBadCell(cell: Cell, column: Column, fault: BadCell): string {
   return `"${String(cell).trim().slice(0, QUOTED_LENGTH)}" ${fault.message}`;
 }
 
-function readSheet({ rows, skipped = [] }: Sheet, columns: Columns, table: Table): void {
+function readSheet(sheet: Sheet, columns: Columns, table: Table): void {
+  const { rows, rowNumbers, skipped = [] } = sheet;
   const header = findHeader(rows, columns);
   checkHeader(rows, header, columns);
   const titles = rows[header.rowIndex] ?? [];
   const nameOf = columnNamer(columns);
   table.skipped = table.skipped.concat(skipped);
-  table.ignoredColumns.push(
-    ...titles.filter((cell) => !isBlank(cell) && !nameOf(cell)).map(String),
-  );
+  table.partial ??= sheet.partial;
+  if (!rowNumbers) {
+    const unknown = titles.filter((cell) => !isBlank(cell) && !nameOf(cell)).map(String);
+    table.ignoredColumns = [...new Set([...table.ignoredColumns, ...unknown])];
+  }
   const fields = header.places.map((place) => {
     const column = columns[place.name] as Column;
     return {
@@ -58,7 +60,7 @@ function readSheet({ rows, skipped = [] }: Sheet, columns: Columns, table: Table
     if (rowIndex <= header.rowIndex || fields.every(({ index }) => isBlank(cells[index]))) continue;
     // Printed tables repeat their header on each page.
     if (fields.every(({ index }) => cells[index] === titles[index])) continue;
-    const row = rowIndex + 1;
+    const row = rowNumbers?.[rowIndex] ?? rowIndex + 1;
     if (cells.slice(titles.length).some((cell) => !isBlank(cell))) {
       const cause = 'it has more cells than the header; put quotes around text with a separator';
       table.problems.push({ row, cause });
@@ -86,10 +88,10 @@ function readSheet({ rows, skipped = [] }: Sheet, columns: Columns, table: Table
 
 /** Bytes in, plain rows out. Every sheet of a workbook that has the table's columns is read. */
 export async function readTable({ bytes, columns, ...context }: TableRequest): Promise<Table> {
-  const opening = decodeText(bytes.subarray(0, OPENING_BYTES));
-  const format = FORMATS.find(({ matches }) => matches(opening));
+  const format = formatOf(bytes);
+  const { read } = await format.load();
   const table: Table = {
-    format: format?.name ?? '',
+    format: format.name,
     rows: [],
     skipped: [],
     ignoredColumns: [],
@@ -98,7 +100,7 @@ export async function readTable({ bytes, columns, ...context }: TableRequest): P
   try {
     const nameOf = columnNamer(columns);
     const isHeader = (cell: Cell) => nameOf(cell) !== undefined;
-    const sheets = (await format?.read(bytes, { ...context, isHeader })) ?? [];
+    const sheets = await read(bytes, { ...context, isHeader });
     const lacks = sheets.map(
       ({ rows }) => missingColumns(findHeader(rows, columns), columns).length,
     );

@@ -1,5 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { chunks } from '../platform/database/queries';
+import { chunks } from '../platform/chunks';
 import { readTable, type TableRequest } from './table';
 
 const ROWS_PER_PIECE = 2000;

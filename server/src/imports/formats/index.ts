@@ -1,6 +1,22 @@
-import { csv } from './csv';
-import type { Format } from './format';
-import { xlsx } from './xlsx';
+import { decodeText, type Reader } from './format';
 
-/** A file is read by the first format that matches it. */
-export const FORMATS: readonly Format[] = [xlsx, csv];
+const OPENING_BYTES = 1024;
+
+interface Format {
+  name: string;
+  /** A file's first characters choose its format. Only that format's libraries are loaded. */
+  opening: RegExp;
+  load(): Promise<{ read: Reader }>;
+}
+
+const CSV: Format = { name: 'csv', opening: /^/, load: () => import('./csv') };
+const FORMATS: readonly Format[] = [
+  { name: 'xlsx', opening: /^PK\p{Cc}{2}/u, load: () => import('./xlsx') },
+  { name: 'hemis', opening: /^\s*(\[\s*[{\]]|\{\s*["}])/, load: () => import('./hemis') },
+  { name: 'icalendar', opening: /^\s*BEGIN:VCALENDAR/i, load: () => import('./icalendar') },
+];
+
+export function formatOf(bytes: Uint8Array): Format {
+  const text = decodeText(bytes.subarray(0, OPENING_BYTES));
+  return FORMATS.find(({ opening }) => opening.test(text)) ?? CSV;
+}

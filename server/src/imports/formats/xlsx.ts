@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { UnreadableFile } from '../problems';
-import type { Cell, Format } from './format';
+import type { Cell, Reader } from './format';
 
 const MAX_UNPACKED_MB = 300;
 const PIECE_BYTES = 16 * 1024;
@@ -22,17 +22,13 @@ function refuseIfItUnpacksHuge(bytes: Uint8Array): void {
   }
 }
 
-export const xlsx: Format = {
-  name: 'xlsx',
-  matches: (opening) => opening.startsWith('PK\u0003\u0004'),
-  async read(bytes) {
-    try {
-      refuseIfItUnpacksHuge(bytes);
-      const sheets = await readXlsxFile(Buffer.from(bytes), { trim: false });
-      return sheets.map(({ data }) => ({ rows: data as Cell[][] }));
-    } catch (error) {
-      if (error instanceof UnreadableFile) throw error;
-      throw new UnreadableFile({ cause: 'the file is not a readable XLSX workbook' });
-    }
-  },
+export const read: Reader = async (bytes) => {
+  try {
+    refuseIfItUnpacksHuge(bytes);
+    const sheets = await readXlsxFile(Buffer.from(bytes), { trim: false });
+    return sheets.map(({ data }) => ({ rows: data as Cell[][] }));
+  } catch (error) {
+    if (error instanceof UnreadableFile) throw error;
+    throw new UnreadableFile({ cause: 'the file is not a readable XLSX workbook' });
+  }
 };

@@ -1,15 +1,12 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { chunks } from '../chunks';
 import type { Db, Tx } from './types';
 
 const ROWS_PER_STATEMENT = 2000;
 
-export function chunks<T>(items: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
+export { chunks };
 
 /** Like `inArray`, but as one parameter, so the list may be empty or of any length. */
 export const isAnyOf = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
