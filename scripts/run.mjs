@@ -10,3 +10,8 @@ export function step(title, command, { cwd = ROOT, env = {} } = {}) {
   const { status } = spawnSync(command, options);
   if (status !== 0) process.exit(status ?? 1);
 }
+
+/** Hands the terminal to another Node program, and takes its exit code. */
+export function runNode(args) {
+  process.exitCode = spawnSync(process.execPath, args, { cwd: ROOT, stdio: 'inherit' }).status ?? 1;
+}
