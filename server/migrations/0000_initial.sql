@@ -103,6 +103,40 @@ CREATE TABLE "facts" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "answers" (
+	"attempt_id" text NOT NULL,
+	"question_id" text NOT NULL,
+	"choice" text[] NOT NULL,
+	"saved_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "answers_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"student_id" text NOT NULL,
+	"question_set_id" text NOT NULL,
+	"owner_kind" text NOT NULL,
+	"owner_id" text NOT NULL,
+	"state" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"deadline" timestamp with time zone NOT NULL,
+	"held_from" timestamp with time zone,
+	"held_until" timestamp with time zone,
+	"finished_at" timestamp with time zone,
+	"score" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "late_answers" (
+	"attempt_id" text NOT NULL,
+	"question_id" text NOT NULL,
+	CONSTRAINT "late_answers_attempt_id_question_id_pk" PRIMARY KEY("attempt_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_sets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"questions" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lessons" (
 	"id" text PRIMARY KEY NOT NULL,
 	"group_id" text NOT NULL,
@@ -138,6 +172,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_student_id_students_id_fk" FOREI
 ALTER TABLE "grades" ADD CONSTRAINT "grades_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "late_answers" ADD CONSTRAINT "late_answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_students_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -146,5 +184,7 @@ CREATE INDEX "enrolments_group_id_index" ON "enrolments" USING btree ("group_id"
 CREATE INDEX "sessions_student_id_index" ON "sessions" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "notifications_student_id_id_index" ON "notifications" USING btree ("student_id","id");--> statement-breakpoint
 CREATE INDEX "completed_writes_created_at_index" ON "completed_writes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "attempts_owner_id_student_id_index" ON "attempts" USING btree ("owner_id","student_id");--> statement-breakpoint
+CREATE INDEX "attempts_running" ON "attempts" USING btree ("deadline") WHERE "attempts"."state" = 'inProgress';--> statement-breakpoint
 CREATE INDEX "lessons_group_id_start_index" ON "lessons" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "uploads_loose" ON "uploads" USING btree ("owner_id") WHERE not "uploads"."kept";
