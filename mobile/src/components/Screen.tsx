@@ -9,15 +9,17 @@ type ScreenProps = Readonly<
   FrameProps & {
     /** Adds its loading, error and "Last updated" states, and pull to refresh. */
     read?: CachedRead<unknown>;
+    /** When it changes, the content starts afresh from its top. */
+    scrollKey?: string;
     children?: ReactNode;
   }
 >;
 
 /** A scrolling screen. */
-export function Screen({ read, children, ...frame }: ScreenProps) {
+export function Screen({ read, scrollKey, children, ...frame }: ScreenProps) {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView {...useScrolling(frame.tab, read)} tabIndex={0}>
+      <ScrollView key={scrollKey} {...useScrolling(frame.tab, read)} tabIndex={0}>
         <View className="gap-2.5">
           {read && <ReadStatus read={read} />}
           {children}
