@@ -1,0 +1,34 @@
+import type { Answer, Question } from '@portal/contract/quizzes';
+import { HOUR, SECOND, toIso } from '@portal/contract/time';
+
+/** The latest answer to each question, by question id. */
+export function latestAnswers(answers: readonly Answer[]): Map<string, Answer> {
+  const latest = new Map<string, Answer>();
+  for (const answer of answers) {
+    if (answer.savedAt >= (latest.get(answer.questionId)?.savedAt ?? '')) {
+      latest.set(answer.questionId, answer);
+    }
+  }
+  return latest;
+}
+
+/** The answer after a tap on an option. It is dated after the last, even if the clock stepped back. */
+export function answerAfterTap(
+  question: Question,
+  optionId: string,
+  last: Answer | undefined,
+  now: number,
+): Answer {
+  const kept = question.kind === 'multiple' ? (last?.choice ?? []) : [];
+  return {
+    questionId: question.id,
+    choice: kept.includes(optionId) ? kept.filter((id) => id !== optionId) : [...kept, optionId],
+    savedAt: toIso(Math.max(now, last ? Date.parse(last.savedAt) + 1 : now)),
+  };
+}
+
+/** 04:59 or 1:04:59. */
+export function countdown(seconds: number): string {
+  const hours = Math.floor((seconds * SECOND) / HOUR);
+  return `${hours > 0 ? `${hours}:` : ''}${toIso(seconds * SECOND).slice(14, 19)}`;
+}
