@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest, onSendHookHandler } from 'fastify';
 
 const COMPRESS_FROM_BYTES = 1024;
@@ -7,13 +7,27 @@ const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
 
 /** A JSON reply with its ETag and compressed form, each computed once however often it is sent. */
 export class PreparedJson {
-  readonly body: Buffer;
+  private body?: Buffer;
   private readonly etag: string;
   private compressed?: Buffer;
 
   constructor(json: string | Buffer) {
     this.body = typeof json === 'string' ? Buffer.from(json) : json;
     this.etag = `W/"${hash('sha1', this.body, 'base64url')}"`;
+  }
+
+  /** The bytes that it holds now. */
+  get size(): number {
+    return (this.body?.length ?? 0) + (this.compressed?.length ?? 0);
+  }
+
+  /** Keeps only the compressed form, for a large reply that is cached. */
+  shrink(): this {
+    if (!this.body || this.body.length < COMPRESS_FROM_BYTES) return this;
+    // Copied, as zlib's result is a view of a larger block.
+    this.compressed = Buffer.from(gzipSync(this.body));
+    this.body = undefined;
+    return this;
   }
 
   /** Sets the status and headers that suit the request, and returns the bytes to send. */
@@ -25,11 +39,12 @@ export class PreparedJson {
     }
     reply.type('application/json; charset=utf-8');
     const accepted = request.headers['accept-encoding'];
-    if (this.body.length < COMPRESS_FROM_BYTES || !accepted || !ACCEPTS_GZIP.test(accepted)) {
-      return this.body;
+    const isSmall = this.body && this.body.length < COMPRESS_FROM_BYTES;
+    if (isSmall || !accepted || !ACCEPTS_GZIP.test(accepted)) {
+      return this.body ?? gunzipSync(this.compressed as Buffer);
     }
     reply.header('content-encoding', 'gzip');
-    return (this.compressed ??= gzipSync(this.body));
+    return (this.compressed ??= Buffer.from(gzipSync(this.body as Buffer)));
   }
 
   send(request: FastifyRequest, reply: FastifyReply): void {
