@@ -56,3 +56,7 @@ export const timetableSchema = z.object({
   holidays: z.array(holidaySchema),
 });
 export type Timetable = z.infer<typeof timetableSchema>;
+
+/** The private address of the student's iCalendar feed; null while there is none. */
+export const calendarFeedSchema = z.object({ url: z.string().nullable() });
+export type CalendarFeed = z.infer<typeof calendarFeedSchema>;

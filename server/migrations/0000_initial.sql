@@ -137,6 +137,17 @@ CREATE TABLE "question_sets" (
 	"questions" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"student_id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"date" date PRIMARY KEY NOT NULL,
+	"name" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lessons" (
 	"id" text PRIMARY KEY NOT NULL,
 	"group_id" text NOT NULL,
@@ -149,7 +160,14 @@ CREATE TABLE "lessons" (
 	"teacher_name" text NOT NULL,
 	"type" text NOT NULL,
 	"status" text NOT NULL,
-	"previous" jsonb
+	"cancelled_by_holiday" boolean DEFAULT false NOT NULL,
+	"previous" jsonb,
+	"change" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"source_id" text,
+	"source" jsonb,
+	"exam_id" text,
+	"student_ids" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "uploads" (
@@ -176,6 +194,7 @@ ALTER TABLE "answers" ADD CONSTRAINT "answers_attempt_id_attempts_id_fk" FOREIGN
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "late_answers" ADD CONSTRAINT "late_answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_students_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -187,4 +206,6 @@ CREATE INDEX "completed_writes_created_at_index" ON "completed_writes" USING btr
 CREATE INDEX "attempts_owner_id_student_id_index" ON "attempts" USING btree ("owner_id","student_id");--> statement-breakpoint
 CREATE INDEX "attempts_running" ON "attempts" USING btree ("deadline") WHERE "attempts"."state" = 'inProgress';--> statement-breakpoint
 CREATE INDEX "lessons_group_id_start_index" ON "lessons" USING btree ("group_id","start");--> statement-breakpoint
+CREATE INDEX "lessons_start_index" ON "lessons" USING btree ("start");--> statement-breakpoint
+CREATE UNIQUE INDEX "lessons_exam_id_index" ON "lessons" USING btree ("exam_id") WHERE exam_id is not null;--> statement-breakpoint
 CREATE INDEX "uploads_loose" ON "uploads" USING btree ("owner_id") WHERE not "uploads"."kept";

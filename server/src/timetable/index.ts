@@ -1,12 +1,24 @@
 import { offerImport } from '../imports';
 import type { Feature } from '../platform/http/types';
+import { feedRoutes } from './feedRoutes';
+import { holidayRoutes, lessonRoutes } from './officeRoutes';
 import { studentRoutes } from './studentRoutes';
 import { timetableImport } from './timetableImport';
 
-export { lessonsOfStudent, type StudentLesson } from './studentLessons';
+export { lessonsDeleting } from './changes';
+export { scheduleExam, type ExamSitting } from './examLessons';
+export {
+  lessonsOfStudent,
+  teachersOfStudent,
+  type StudentLesson,
+  type StudentTeacher,
+} from './studentLessons';
 export { lessons } from './tables';
 
-export const timetableFeature: Feature = ({ student }, portal) => {
-  studentRoutes(student, portal);
+export const timetableFeature: Feature = (routes, portal) => {
+  studentRoutes(routes.student, portal);
+  feedRoutes(routes, portal);
+  lessonRoutes(routes.office, portal);
+  holidayRoutes(routes.office, portal);
   offerImport(portal, timetableImport);
 };

@@ -1,34 +1,74 @@
-import { eq } from 'drizzle-orm';
+import { DAY } from '@portal/contract/time';
 import type { Lesson } from '@portal/contract/timetable';
-import { attends, enrolmentsOfStudents, subjects, type Subject } from '../academics';
-import { isAnyOf } from '../platform/database/queries';
+import { attends, type Subject } from '../academics';
+import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
-import { lessons } from './tables';
+import { byStart, toLesson, type Entry } from './groupTimetable';
+import { timetableCache, type Sources } from './timetableCache';
+
+export const MAX_LESSON_LENGTH = DAY;
+export const HALF_YEAR_DAYS = 183;
+
+/** How many of these ascending numbers are below the limit. */
+export function countBelow(ascending: Float64Array, limit: number): number {
+  let [low, high] = [0, ascending.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((ascending[middle] as number) < limit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The student's lessons that overlap a stretch of time, by start. */
+export function entriesOf(sources: Sources, from = -Infinity, to = Infinity): Entry[] {
+  const { studentId, membership, groups } = sources;
+  const isTheirs = ({ slot, pattern: { studentIds, subject, details } }: Entry) =>
+    studentIds?.has(studentId) ??
+    attends(membership.enrolments, { subject, subgroup: details.subgroup, at: slot.times.start });
+  const lists = groups.map(({ entries, starts }) =>
+    entries
+      .slice(countBelow(starts, from - MAX_LESSON_LENGTH), countBelow(starts, to))
+      .filter((entry) => entry.slot.endsAt > from && isTheirs(entry)),
+  );
+  return lists.length === 1 ? (lists[0] as Entry[]) : lists.flat().sort(byStart);
+}
 
 export interface StudentLesson {
   lesson: Lesson;
   subject: Subject;
 }
 
-/** Every lesson that is or was the student's, by start. */
+/** Every lesson that is or was the student's, by start. Never call it inside a transaction. */
 export async function lessonsOfStudent(
-  { db }: Portal,
+  portal: Portal,
   studentId: string,
 ): Promise<StudentLesson[]> {
-  const enrolments = (await enrolmentsOfStudents(db, [studentId])).get(studentId) ?? [];
-  const groupIds = enrolments.map(({ groupId }) => groupId);
-  const rows = await db
-    .select({ lesson: lessons, subject: subjects })
-    .from(lessons)
-    .innerJoin(subjects, eq(subjects.id, lessons.subjectId))
-    .where(isAnyOf(lessons.groupId, groupIds))
-    .orderBy(lessons.start, lessons.id);
-  return rows
-    .filter(({ lesson, subject }) =>
-      attends(enrolments, { subject, subgroup: lesson.subgroup, at: lesson.start }),
-    )
-    .map(({ lesson, subject }) => ({
-      lesson: { ...lesson, subjectName: subject.name, previous: lesson.previous ?? undefined },
-      subject,
-    }));
+  return entriesOf(await timetableCache(portal).load(studentId)).map((entry) => ({
+    lesson: toLesson(entry),
+    subject: entry.pattern.subject,
+  }));
+}
+
+export interface StudentTeacher {
+  name: string;
+  /** The names of the subjects that they teach the student. */
+  subjects: string[];
+}
+
+/** Who teaches the student, or did in the last half year, by name. */
+export async function teachersOfStudent(
+  portal: Portal,
+  studentId: string,
+): Promise<StudentTeacher[]> {
+  const sources = await timetableCache(portal).load(studentId);
+  const taught = entriesOf(sources, portal.clock.now() - HALF_YEAR_DAYS * DAY)
+    .map(({ pattern }) => pattern.details)
+    .filter(({ teacherName }) => teacherName);
+  return [...groupBy(taught, ({ teacherName }) => teacherName)]
+    .map(([name, theirs]) => ({
+      name,
+      subjects: [...new Set(theirs.map(({ subjectName }) => subjectName))],
+    }))
+    .sort((one, other) => one.name.localeCompare(other.name));
 }

@@ -1,46 +1,53 @@
-import { z } from 'zod';
-import { instantInputSchema } from '@portal/contract/common';
-import { addDays, startOfDay, toIso } from '@portal/contract/time';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { lessonListSchema, timetableSchema } from '@portal/contract/timetable';
+import type { PreparedJson } from '../platform/http/preparedJson';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
-import { lessonsOfStudent } from './studentLessons';
-
-const HALF_YEAR_DAYS = 183;
+import { replyCache } from './replies';
+import { checkRange, rangeSchema } from './schemas';
+import { timetableCache, type Sources } from './timetableCache';
 
 export function studentRoutes(student: Api, portal: Portal): void {
-  const between = async (studentId: string, from: string, to: string) =>
-    (await lessonsOfStudent(portal, studentId))
-      .map(({ lesson }) => lesson)
-      .filter(({ start, end }) => end > from && start < to);
+  const cache = timetableCache(portal);
+  const replies = replyCache(portal);
+
+  /** With everything in memory, as it nearly always is, it replies without a promise. */
+  function answer(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    replyFrom: (sources: Sources) => PreparedJson | Promise<PreparedJson>,
+  ): void {
+    const sources = cache.peek(request.studentId);
+    const made = sources ? replyFrom(sources) : cache.load(request.studentId).then(replyFrom);
+    if (!(made instanceof Promise)) return made.send(request, reply);
+    made.then((json) => json.send(request, reply)).catch((error: unknown) => reply.send(error));
+  }
 
   student.get(
     '/lessons',
     {
       schema: {
-        summary: 'The lessons between two instants, by start',
-        querystring: z.object({ from: instantInputSchema, to: instantInputSchema }),
+        summary: 'The lessons between two instants up to 366 days apart, by start',
+        querystring: rangeSchema,
         response: { 200: lessonListSchema },
       },
     },
-    async ({ studentId, query }) => ({ lessons: await between(studentId, query.from, query.to) }),
+    (request, reply) => {
+      const from = Date.parse(request.query.from);
+      const to = Date.parse(request.query.to);
+      checkRange(from, to);
+      answer(request, reply, (sources) => replies.lessonsBetween(sources, from, to));
+    },
   );
 
   student.get(
     '/timetable',
     {
       schema: {
-        summary: 'The whole semester, for the phone to keep',
+        summary: 'The whole semester and its holidays, for the phone to keep',
         response: { 200: timetableSchema },
       },
     },
-    async ({ studentId }) => {
-      const { clock } = portal;
-      const from = addDays(clock.today(), -HALF_YEAR_DAYS);
-      const to = addDays(clock.today(), HALF_YEAR_DAYS);
-      const dawn = (day: string) => toIso(startOfDay(day, clock.utcOffset));
-      const lessons = await between(studentId, dawn(from), dawn(addDays(to, 1)));
-      return { from, to, lessons, holidays: [] };
-    },
+    (request, reply) => answer(request, reply, replies.timetable),
   );
 }

@@ -4,6 +4,7 @@ import { COLUMN, defineImporter, optional } from '../imports';
 import { newId } from '../platform/database/columns';
 import { writeRows } from '../platform/database/queries';
 import { lessons } from './tables';
+import { LESSONS_CHANGED } from './timetableCache';
 
 export const timetableImport = defineImporter({
   kind: 'timetable',
@@ -67,6 +68,7 @@ export const timetableImport = defineImporter({
         status: row.status ?? 'scheduled',
       })),
     );
+    await portal.signals.send(tx, LESSONS_CHANGED, 'all');
     return { created: rows.length, updated: 0, unchanged: 0 };
   },
 });
