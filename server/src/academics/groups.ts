@@ -29,6 +29,15 @@ export async function ensureGroups(tx: Tx, names: Iterable<string>) {
   return (name: string) => ids.get(name) as string;
 }
 
+/** The same for a file's rows, with the new groups' names for its report. */
+export async function ensureListedGroups(tx: Tx, rows: readonly { group: string }[]) {
+  const names = [...new Set(rows.map(({ group }) => group))];
+  const known = await findGroups(tx, names);
+  const groupIdOf = await ensureGroups(tx, names);
+  const groupIds = [...new Set(names.map(groupIdOf))];
+  return { groupIdOf, groupIds, newGroups: names.filter((name) => !known.has(name)) };
+}
+
 const SUBGROUP_WORDS = /subgroup|kichik guruh|guruhcha|podguruh|подгруппа|подгр\.?|п\/г/g;
 const WHOLE_GROUP = /^(all|hammasi|barchasi|все|вся группа)?$/;
 

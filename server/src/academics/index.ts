@@ -1,9 +1,17 @@
+import { offerImport } from '../imports';
 import type { Feature } from '../platform/http/types';
+import { enrolmentRoutes } from './enrolmentRoutes';
+import { enrolmentsImport } from './enrolmentsImport';
 import { directoryRoutes } from './routes';
+import { semestersImport } from './semestersImport';
+import { subjectRoutes } from './subjectRoutes';
+import { subjectsImport } from './subjectsImport';
 
 export { attends, isInForce, type Enrolment } from './attends';
+export { GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
 export { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
 export { ensureGroups, findGroups, subgroupName } from './groups';
+export { moveSubject } from './merge';
 export { saveRoster } from './roster';
 export { studentNoParamsSchema } from './routes';
 export { semesterFinder, semesterOn, semestersOfGroups, type Semester } from './semesters';
@@ -18,12 +26,12 @@ export {
 } from './students';
 export {
   ensureSubjects,
-  GROUPS_CHANGED,
   requireOwnSubject,
   studentsOfSubject,
   subjectById,
   subjectsOfGroups,
   subjectsOfStudent,
+  subjectSpeller,
 } from './subjects';
 export {
   groupReference,
@@ -37,4 +45,9 @@ export {
 
 export const academicsFeature: Feature = ({ office }, portal) => {
   directoryRoutes(office, portal);
+  subjectRoutes(office, portal);
+  enrolmentRoutes(office, portal);
+  offerImport(portal, semestersImport);
+  offerImport(portal, subjectsImport);
+  offerImport(portal, enrolmentsImport);
 };

@@ -6,8 +6,9 @@ import { newId } from '../platform/database/columns';
 import { isAnyOf, writeRows } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
 import type { Portal } from '../platform/portal';
+import { announceEnrolments, announceGroups, semestersChanged } from './changes';
 import { ensureGroups, subgroupName } from './groups';
-import { isCurrentMembership } from './semesters';
+import { isCurrentMembership, ownSemesters } from './semesters';
 import { studentFinder, STUDENTS_CHANGED } from './students';
 import { enrolments, students } from './tables';
 
@@ -52,6 +53,8 @@ export async function saveRoster(portal: Portal, tx: Tx, entries: readonly Roste
   const { created, updated, changed, counts } = compareRecords(wanted, (each) =>
     storedAs(each.studentNo),
   );
+  const groupIds = [...new Set(changed.map(({ groupId }) => groupId))];
+  const semestersBefore = await ownSemesters(tx, groupIds);
   await writeRows(
     tx,
     students,
@@ -86,6 +89,12 @@ export async function saveRoster(portal: Portal, tx: Tx, entries: readonly Roste
 
   await portal.signals.send(tx, STUDENTS_CHANGED, idsOf(updated));
   await tellStudents(portal, tx, idsOf(updated), 'profile');
-  await tellStudents(portal, tx, idsOf(moved), 'timetable', 'attendance', 'study', 'assignments');
+  await announceEnrolments(portal, tx, idsOf(moved));
+
+  const semestersAfter = await ownSemesters(tx, groupIds);
+  const shifted = groupIds.filter((id) => semestersAfter.get(id) !== semestersBefore.get(id));
+  const firstKnown = shifted.filter((id) => !semestersBefore.has(id));
+  await portal.events.emit(tx, semestersChanged, { groupIds: firstKnown });
+  await announceGroups(portal, tx, shifted);
   return { counts, created };
 }

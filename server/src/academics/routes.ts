@@ -1,24 +1,19 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import { studentSchema } from '@portal/contract/accounts';
-import { idSchema, nameSchema } from '@portal/contract/common';
+import { daySchema, idSchema, nameSchema } from '@portal/contract/common';
 import { nameKey } from '../imports';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
+import { findGroups } from './groups';
+import { semestersOfGroups } from './semesters';
 import { selectStudents, studentByNo } from './students';
-import { groups, students, subjects } from './tables';
+import { groups, students } from './tables';
 
 const STUDENTS_PER_PAGE = 1000;
 
 export const studentNoParamsSchema = z.object({ studentNo: nameSchema });
 const officeStudentSchema = studentSchema.extend({ suspended: z.boolean() });
-const subjectSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  semester: z.number(),
-  credits: z.number().nullable(),
-  classroomHours: z.number().nullable(),
-});
 
 export function directoryRoutes(office: Api, { db }: Portal): void {
   office.get(
@@ -35,22 +30,21 @@ export function directoryRoutes(office: Api, { db }: Portal): void {
   );
 
   office.get(
-    '/subjects',
+    '/semesters',
     {
       schema: {
-        summary: "A group's subjects",
+        summary: "A group's semesters",
         querystring: z.object({ group: nameSchema }),
-        response: { 200: z.object({ subjects: z.array(subjectSchema) }) },
+        response: {
+          200: z.object({
+            semesters: z.array(z.object({ number: z.number(), start: daySchema, end: daySchema })),
+          }),
+        },
       },
     },
     async ({ query }) => {
-      const rows = await db
-        .select({ subject: subjects })
-        .from(subjects)
-        .innerJoin(groups, eq(groups.id, subjects.groupId))
-        .where(eq(groups.key, nameKey(query.group)))
-        .orderBy(subjects.semester, subjects.key);
-      return { subjects: rows.map(({ subject }) => subject) };
+      const groupIds = [...(await findGroups(db, [query.group])).values()];
+      return { semesters: [...(await semestersOfGroups(db, groupIds)).values()].flat() };
     },
   );
 

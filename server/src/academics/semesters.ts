@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Day } from '@portal/contract/time';
 import { isAnyOf } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
@@ -23,19 +23,26 @@ export async function semestersOfGroups(db: Db, groupIds: readonly string[]) {
 export const semesterOn = (dated: readonly Semester[], day: Day): Semester | undefined =>
   dated.findLast(({ start }) => start <= day) ?? dated[0];
 
-/** Tells a group's semester on a day: by its dates, else its students' own, else 1. */
-export async function semesterFinder(db: Db, groupIds: readonly string[]) {
-  const dated = await semestersOfGroups(db, groupIds);
+/** The semester that most of each group's students are listed in, where any is. */
+export async function ownSemesters(db: Db, groupIds: readonly string[]) {
   const rows = await db
     .select({
       groupId: enrolments.groupId,
-      semester: sql<number | null>`mode() within group (order by ${students.semester})`,
+      semester: sql<number>`mode() within group (order by ${students.semester})`,
     })
     .from(enrolments)
     .innerJoin(students, eq(students.id, enrolments.studentId))
-    .where(and(isAnyOf(enrolments.groupId, groupIds), isCurrentMembership))
+    .where(
+      and(isAnyOf(enrolments.groupId, groupIds), isCurrentMembership, isNotNull(students.semester)),
+    )
     .groupBy(enrolments.groupId);
-  const own = new Map(rows.map(({ groupId, semester }) => [groupId, semester]));
+  return new Map(rows.map(({ groupId, semester }) => [groupId, semester]));
+}
+
+/** Tells a group's semester on a day: by its dates, else its students' own, else 1. */
+export async function semesterFinder(db: Db, groupIds: readonly string[]) {
+  const dated = await semestersOfGroups(db, groupIds);
+  const own = await ownSemesters(db, groupIds);
   return (groupId: string, day: Day): number =>
     semesterOn(dated.get(groupId) ?? [], day)?.number ?? own.get(groupId) ?? 1;
 }

@@ -6,7 +6,7 @@ import type { Db, Tx } from '../platform/database/types';
 import { found, notFound } from '../platform/errors';
 import { attends, type Enrolment } from './attends';
 import { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
-import { subjects, type Subject } from './tables';
+import { subjects, subjectSpellings, type Subject } from './tables';
 
 export interface SubjectName {
   groupId: string;
@@ -14,44 +14,57 @@ export interface SubjectName {
   name: string;
 }
 
-/** Its keys are the ids of groups whose semesters or subjects changed. */
-export const GROUPS_CHANGED = 'groups';
-
 export const subjectsOfGroups = (db: Db, groupIds: readonly string[]): Promise<Subject[]> =>
   db.select().from(subjects).where(isAnyOf(subjects.groupId, groupIds));
 
 export const subjectById = async (db: Db, id: string): Promise<Subject> =>
   found(await db.select().from(subjects).where(eq(subjects.id, id)), 'subject');
 
+/** Tells what a subject's name in a file stands for in a group: itself, unless it was merged. */
+export async function subjectSpeller(db: Db, groupIds: readonly string[]) {
+  const rows = await db
+    .select()
+    .from(subjectSpellings)
+    .where(isAnyOf(subjectSpellings.groupId, groupIds));
+  const merged = new Map(
+    rows.map(({ groupId, key, name }) => [`${groupId} ${key}`, { name, key: nameKey(name) }]),
+  );
+  const spellings = new Map<string, { name: string; key: string }>();
+  return (groupId: string, name: string) => {
+    const spelling = spellings.get(name) ?? { name, key: nameKey(name) };
+    spellings.set(name, spelling);
+    return merged.get(`${groupId} ${spelling.key}`) ?? spelling;
+  };
+}
+
 /** Creates the subjects that are new. `subjectFor` then finds any of those named. */
 export async function ensureSubjects(tx: Tx, names: readonly SubjectName[]) {
-  const keys = new Map([...new Set(names.map(({ name }) => name))].map((n) => [n, nameKey(n)]));
-  const place = (groupId: string, semester: number, key?: string) =>
-    `${groupId} ${semester} ${key}`;
-  const stored = await subjectsOfGroups(tx, [...new Set(names.map(({ groupId }) => groupId))]);
-  const known = new Map(stored.map((each) => [place(each.groupId, each.semester, each.key), each]));
+  const groupIds = [...new Set(names.map(({ groupId }) => groupId))];
+  const spell = await subjectSpeller(tx, groupIds);
+  const placeOf = ({ groupId, semester, name }: SubjectName) =>
+    `${groupId} ${semester} ${spell(groupId, name).key}`;
+  const stored = await subjectsOfGroups(tx, groupIds);
+  const known = new Map(
+    stored.map((each) => [`${each.groupId} ${each.semester} ${each.key}`, each]),
+  );
 
   const created: Subject[] = [];
-  for (const { groupId, semester, name } of names) {
-    const key = keys.get(name) as string;
-    if (known.has(place(groupId, semester, key))) continue;
-    const subject = {
-      id: newId(),
-      groupId,
-      semester,
-      name,
-      key,
-      credits: null,
-      classroomHours: null,
-    };
-    known.set(place(groupId, semester, key), subject);
+  for (const named of names) {
+    if (known.has(placeOf(named))) continue;
+    const { groupId, semester } = named;
+    const details = { ...spell(groupId, named.name), credits: null, classroomHours: null };
+    const subject = { id: newId(), groupId, semester, ...details };
+    known.set(placeOf(named), subject);
     created.push(subject);
   }
   await writeRows(tx, subjects, created);
-  const subjectFor = ({ groupId, semester, name }: SubjectName) =>
-    known.get(place(groupId, semester, keys.get(name))) as Subject;
+  const subjectFor = (named: SubjectName) => known.get(placeOf(named)) as Subject;
   return { subjectFor, created };
 }
+
+/** For an import's report, where a misspelt name shows. */
+export const distinctNames = (created: readonly Subject[]): string[] =>
+  [...new Set(created.map(({ name }) => name))].sort();
 
 const takes = (enrolments: readonly Enrolment[], subject: Subject, at: string) =>
   attends(enrolments, { subject, subgroup: null, at });

@@ -57,6 +57,13 @@ export const subjectReference = () =>
     .notNull()
     .references(() => subjects.id);
 
+/** A spelling that the office merged away, and the name that it stands for in that group. */
+export const subjectSpellings = pgTable(
+  'subject_spellings',
+  { groupId: groupReference(), key: text().notNull(), name: text().notNull() },
+  (table) => [primaryKey({ columns: [table.groupId, table.key] })],
+);
+
 export const students = pgTable('students', {
   id: primaryId(),
   studentNo: text().notNull(),

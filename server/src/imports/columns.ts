@@ -56,6 +56,20 @@ export const COLUMN = {
   },
   semester: { type: 'integer', min: 1, max: 20, aliases: ['term', 'semestr', 'семестр'] },
   date: { type: 'day', aliases: ['sana', 'sanasi', 'дата', 'сана'] },
+  firstDay: {
+    type: 'day',
+    aliases: [
+      ...['start', 'start date', 'from', 'boshlanish', 'boshlanishi', 'boshlanish sanasi', 'dan'],
+      ...['начало', 'дата начала', 'с'],
+    ],
+  },
+  lastDay: {
+    type: 'day',
+    aliases: [
+      ...['end', 'end date', 'to', 'until', 'tugash', 'tugashi', 'tugash sanasi', 'gacha'],
+      ...['конец', 'окончание', 'дата окончания', 'по'],
+    ],
+  },
   start: {
     type: 'time',
     aliases: [

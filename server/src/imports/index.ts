@@ -10,4 +10,4 @@ export {
 export { nameKey, tidy } from './names';
 export { describeProblem, distinctRows, refuseOn } from './problems';
 export { importsFeature } from './routes';
-export { storeRows } from './run';
+export { storeRows, takeImportTurn } from './run';

@@ -1,6 +1,7 @@
 import { TransactionRollbackError } from 'drizzle-orm';
 import type { ImportReport } from '@portal/contract/imports';
 import { takeTurn } from '../platform/database/queries';
+import type { Tx } from '../platform/database/types';
 import { PortalError } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import type { Columns, RowOf } from './columns';
@@ -18,6 +19,9 @@ function importerOf(portal: Portal, kind: string) {
   throw new PortalError(404, 'not_found', `No such import. The kinds are: ${kinds}.`);
 }
 
+/** For an office edit that must not interleave with an import. */
+export const takeImportTurn = (tx: Tx) => takeTurn(tx, 'import');
+
 /** Stores rows that are already read, all or nothing. Imports take turns. */
 export async function storeRows(kind: string, rows: object[], job: ImportJob) {
   const importer = importerOf(job.portal, kind);
@@ -27,7 +31,7 @@ export async function storeRows(kind: string, rows: object[], job: ImportJob) {
   try {
     await job.portal.transaction(async (tx) => {
       job.progress('storing', 0, rows.length);
-      await takeTurn(tx, 'import');
+      await takeImportTurn(tx);
       outcome = await importer.store(tx, typedRows, job, prepared);
       if (job.options.dryRun) throw new TransactionRollbackError();
     });

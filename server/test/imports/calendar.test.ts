@@ -1,0 +1,153 @@
+import { describe, expect, test } from 'vitest';
+import { firstProblem, read } from './reading';
+
+const event = (...lines) => ['BEGIN:VEVENT', 'UID:u', 'SUMMARY:Fizika', ...lines, 'END:VEVENT'];
+const calendar = (...parts) => ['BEGIN:VCALENDAR', ...parts.flat(), 'END:VCALENDAR'].join('\r\n');
+const TUESDAY = ['DTSTART:20270209T050000Z', 'DTEND:20270209T062000Z'];
+const startsIn = (zone, stamp) => [`DTSTART;TZID=${zone}:${stamp}`, 'DURATION:PT80M'];
+
+async function lessons(...parts) {
+  const { rows, problems } = await read(calendar(...parts));
+  expect(problems).toEqual([]);
+  return rows;
+}
+const starts = async (...parts) =>
+  (await lessons(...parts)).map(({ date, start }) => `${date.slice(5)} ${start}`).sort();
+
+test('an event becomes a lesson in university time', async () => {
+  const alarm = ['BEGIN:VALARM', 'SUMMARY:Wake up', 'DURATION:PT5M', 'END:VALARM'];
+  expect(await lessons(event(...TUESDAY, 'LOCATION;LANGUAGE=uz:408\\, B', alarm).flat())).toEqual([
+    {
+      row: 2,
+      id: 'u',
+      date: '2027-02-09',
+      start: '10:00',
+      endDate: '2027-02-09',
+      end: '11:20',
+      subject: 'Fizika',
+      room: '408, B',
+      status: 'scheduled',
+    },
+  ]);
+});
+
+test('a line folded in the middle of a letter is whole again', async () => {
+  const bytes = Buffer.from(calendar(event(...TUESDAY, 'LOCATION:Зал')));
+  const cut = bytes.indexOf('З') + 1;
+  const folded = Buffer.concat([bytes.subarray(0, cut), Buffer.from('\r\n '), bytes.subarray(cut)]);
+  expect((await read(folded)).rows).toMatchObject([{ room: 'Зал' }]);
+});
+
+test('an event may pass midnight', async () => {
+  expect(await lessons(event('DTSTART:20270209T183000Z', 'DURATION:PT1H'))).toMatchObject([
+    { date: '2027-02-09', start: '23:30', endDate: '2027-02-10', end: '00:30' },
+  ]);
+});
+
+test('all-day, zero-length and over-12-hour events are skipped and listed', async () => {
+  const odd = [
+    ['DTSTART;VALUE=DATE:20270209', 'RRULE:FREQ=YEARLY'],
+    ['DTSTART:20270209T050000Z'],
+    ['DTSTART:20270209T050000Z', 'DURATION:PT12H1M'],
+  ].map((lines, index) => event(...lines).with(1, `UID:${index}`));
+  const { rows, skipped } = await read(calendar(...odd));
+  expect(rows).toEqual([]);
+  expect(skipped.map(({ cause }) => cause)).toEqual([
+    '"Fizika" is an all-day event',
+    '"Fizika" has no length',
+    '"Fizika" lasts over 12 hours',
+  ]);
+});
+
+describe('zones', () => {
+  test.each([
+    ['Asia/Tashkent', '10:00'],
+    ['"Europe/Moscow"', '12:00'],
+    ['West Asia Standard Time', '10:00'],
+    ['"(UTC+03:00) Moscow, St. Petersburg"', '12:00'],
+  ])('%s', async (zone, start) => {
+    expect(await starts(event(...startsIn(zone, '20270209T100000')))).toEqual([`02-09 ${start}`]);
+  });
+
+  test("a zoneless time is the calendar's, or else the university's", async () => {
+    const zoneless = event(
+      ...['DTSTART:20270209T020000', 'DTEND:20270209T032000', 'EXDATE:20270216T020000'],
+      'RRULE:FREQ=WEEKLY;BYDAY=TU;UNTIL=20270223T020000',
+    );
+    expect(await starts(zoneless)).toEqual(['02-09 02:00', '02-23 02:00']);
+    expect(await starts('X-WR-TIMEZONE:Europe/Moscow', zoneless)).toEqual([
+      '02-09 04:00',
+      '02-23 04:00',
+    ]);
+  });
+
+  test("a rule follows its zone's summer time", async () => {
+    const berlin = event(...startsIn('Europe/Berlin', '20270323T100000'), 'RRULE:FREQ=WEEKLY;COUNT=2');
+    expect(await starts(berlin)).toEqual(['03-23 14:00', '03-30 13:00']);
+  });
+});
+
+describe('recurrence', () => {
+  test.each([
+    ['FREQ=WEEKLY;INTERVAL=2;COUNT=2', ['02-09', '02-23']],
+    ['COUNT=2;FREQ=DAILY', ['02-09', '02-10']],
+    ['FREQ=WEEKLY;UNTIL=20270216', ['02-09', '02-16']],
+    ['FREQ=WEEKLY;BYDAY=TH;COUNT=2', ['02-09', '02-11']],
+    ['FREQ=MONTHLY;BYDAY=2TU;COUNT=3', ['02-09', '03-09', '04-13']],
+  ])('%s', async (rule, days) => {
+    expect(await starts(event(...TUESDAY, `RRULE:${rule}`))).toEqual(days.map((day) => `${day} 10:00`));
+  });
+
+  test('an endless rule stops six months ahead', async () => {
+    expect((await starts(event(...TUESDAY, 'RRULE:FREQ=WEEKLY'))).at(-1)).toBe('08-10 10:00');
+  });
+
+  test('an exception may name a whole day', async () => {
+    const series = event(...startsIn('Asia/Tashkent', '20270209T020000'), 'RRULE:FREQ=DAILY;COUNT=3', 'EXDATE;VALUE=DATE:20270210');
+    expect(await starts(series)).toEqual(['02-09 02:00', '02-11 02:00']);
+  });
+
+  test('a moved or cancelled occurrence keeps its id', async () => {
+    const series = event(...TUESDAY, 'RRULE:FREQ=WEEKLY;COUNT=3');
+    const moved = event('RECURRENCE-ID:20270216T050000Z', 'DTSTART:20270217T090000Z', 'DURATION:PT1H');
+    const cancelled = event('RECURRENCE-ID;TZID=Asia/Tashkent:20270223T100000', 'STATUS:CANCELLED');
+    const ids = (await lessons(series)).map(({ id }) => id);
+    expect(new Set(ids).size).toBe(3);
+    expect(await lessons(moved, series, cancelled)).toMatchObject([
+      { id: ids[0], date: '2027-02-09', status: 'scheduled' },
+      { id: ids[1], date: '2027-02-17', start: '14:00', end: '15:00' },
+      { id: ids[2], date: '2027-02-23', end: '11:20', status: 'cancelled' },
+    ]);
+  });
+
+  test('the latest version of an event stands', async () => {
+    const newer = event(...TUESDAY, 'SEQUENCE:2', 'STATUS:CANCELLED');
+    expect(await lessons(newer, event(...TUESDAY))).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+test.each([
+  [[...TUESDAY, 'RDATE:20270211T050000Z'], 'RDATE', /RDATE is not supported/],
+  [[...TUESDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270209T050000Z'], 'RECURRENCE-ID', /THISANDFUTURE/],
+  [[...TUESDAY, 'RRULE:FREQ=WEEKLY', 'RRULE:FREQ=MONTHLY'], 'RRULE', /second RRULE/],
+  [startsIn('Mars/Olympus', '20270209T100000'), 'DTSTART', /"Mars\/Olympus" is unknown/],
+  [startsIn('Customized Time Zone', '20270209T100000'), 'DTSTART', /is unknown/],
+  [startsIn('"(UTC+01:00) Somewhere"', '20270209T100000'), 'DTSTART', /is unknown/],
+  [startsIn('Asia/Tashkent', '20270230T100000'), 'DTSTART', /not a date/],
+  [[...TUESDAY, 'RRULE:FREQ=SECONDLY'], 'RRULE', /too often/],
+  [[...TUESDAY, 'RRULE:FREQ=DAILY;BYSECOND=1,2,3'], 'RRULE', /too often/],
+  [[...TUESDAY, 'RRULE:FREQ=DAILY;COUNT=999999999'], 'RRULE', /over 5000 times/],
+  [[...TUESDAY, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'], 'RRULE', /cannot be expanded/],
+  [[...TUESDAY, 'RRULE:FREQ=WEEKLY;BYDAY=XX'], 'RRULE', /./],
+  [[...TUESDAY, 'RRULE:FREQ=FORTNIGHTLY'], 'RRULE', /./],
+  [[...TUESDAY, 'RRULE:FREQ=WEEKLY;INTERVAL=0'], 'RRULE', /INTERVAL=0/],
+  [['DTEND:20270209T062000Z'], 'DTSTART', /no start/],
+])('%j is refused by name', async (lines, column, cause) => {
+  const problem = await firstProblem(calendar(event(...lines)));
+  expect(problem).toMatchObject({ column, cause: expect.stringMatching(cause) });
+});
+
+test('a calendar that is cut short is refused', async () => {
+  const cut = calendar(event(...TUESDAY)).replace('END:VCALENDAR', '');
+  expect((await firstProblem(cut)).cause).toBe('the calendar is cut short');
+});
