@@ -56,7 +56,12 @@ async function moveGroupChange(portal: Portal, tx: Tx, joined: Listed, startsAt:
   return boundary;
 }
 
-async function changeDates(portal: Portal, tx: Tx, stored: Listed, days: z.infer<typeof datesSchema>) {
+async function changeDates(
+  portal: Portal,
+  tx: Tx,
+  stored: Listed,
+  days: z.infer<typeof datesSchema>,
+) {
   const dates = enrolmentDates(portal.clock.utcOffset);
   const { from, to } = days;
   let startsAt = from === undefined ? stored.startsAt : from && dates.startsAt(from);

@@ -1,12 +1,6 @@
 import type { ImportProblem } from '@portal/contract/imports';
 import { daysBetween } from '@portal/contract/time';
-import {
-  COLUMN,
-  compareRecords,
-  defineImporter,
-  distinctRows,
-  refuseOn,
-} from '../imports';
+import { COLUMN, compareRecords, defineImporter, distinctRows, refuseOn } from '../imports';
 import { writeRows } from '../platform/database/queries';
 import { groupBy } from '../platform/groupBy';
 import { announceGroups, semestersChanged } from './changes';

@@ -1,11 +1,12 @@
 import type { Columns } from './columns';
 import type { Cell } from './formats/format';
-import { wordKey } from './names';
+import { nameKey, wordKey } from './names';
 import { UnreadableFile } from './problems';
 
 const ROWS_SEARCHED = 50;
 const MAX_HEADER_LENGTH = 100;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat)\w*day|shanba|^juma|^(понед|вторн|сред|четв|пятн|субб)/;
+const LONGEST_LINE = 1000;
 const WEEKDAYS_OF_A_GRID = 3;
 
 export interface Header {
@@ -55,7 +56,11 @@ function whyNoHeader(rows: readonly Cell[][], missing: string[]): string {
   if (words.some((word) => word.includes('\uFFFD'))) {
     return 'the text is unreadable; save the file as CSV UTF-8 or XLSX';
   }
-  const weekdays = new Set(words.map(wordKey).filter((word) => WEEKDAY.test(word)));
+  const weekdays = new Set(
+    words
+      .flatMap((text) => nameKey(text.slice(0, LONGEST_LINE)).split(/\P{L}+/u))
+      .filter((word) => WEEKDAY.test(word)),
+  );
   const lack = `the header has no column for ${missing.join(', ')}`;
   return missing.length > 1 && weekdays.size >= WEEKDAYS_OF_A_GRID
     ? `the sheet is a grid of weekdays, and ${lack}; list one lesson on each row instead`

@@ -14,10 +14,17 @@ const merge = (wrong, right) =>
 /** The student's February, as "day subject room". */
 async function agenda(student) {
   const { lessons } = await ok(student.get('/lessons?from=2027-02-01T00:00Z&to=2027-03-01T00:00Z'));
-  return lessons.map(({ start, subjectName, room }) => `${start.slice(8, 10)} ${subjectName} ${room}`);
+  return lessons.map(
+    ({ start, subjectName, room }) => `${start.slice(8, 10)} ${subjectName} ${room}`,
+  );
 }
 const weekly = (subject, room) =>
-  ['02', '09', '16', '23'].map((day) => ({ date: `2027-02-${day}`, subject, room, start: '10:00' }));
+  ['02', '09', '16', '23'].map((day) => ({
+    date: `2027-02-${day}`,
+    subject,
+    room,
+    start: '10:00',
+  }));
 
 describe('semesters', () => {
   const third = { semester: 3, start: '01.02.2027', end: '29.05.2027' };
@@ -108,7 +115,10 @@ describe('subjects', () => {
   test('a merge that would lose a grade, or that crosses groups, is refused whole', async () => {
     const student = await uni.addStudent();
     const { group, studentNo } = student;
-    const { A, B } = await uni.addLessons(group, [...weekly('A', '1'), { date: '2027-02-03', subject: 'B' }]);
+    const { A, B } = await uni.addLessons(group, [
+      ...weekly('A', '1'),
+      { date: '2027-02-03', subject: 'B' },
+    ]);
     await load('grades', [
       { studentNo, subject: 'A', semester: 1, score: 80 },
       { studentNo, subject: 'B', semester: 1, score: 55 },

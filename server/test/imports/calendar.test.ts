@@ -82,7 +82,10 @@ describe('zones', () => {
   });
 
   test("a rule follows its zone's summer time", async () => {
-    const berlin = event(...startsIn('Europe/Berlin', '20270323T100000'), 'RRULE:FREQ=WEEKLY;COUNT=2');
+    const berlin = event(
+      ...startsIn('Europe/Berlin', '20270323T100000'),
+      'RRULE:FREQ=WEEKLY;COUNT=2',
+    );
     expect(await starts(berlin)).toEqual(['03-23 14:00', '03-30 13:00']);
   });
 });
@@ -95,7 +98,9 @@ describe('recurrence', () => {
     ['FREQ=WEEKLY;BYDAY=TH;COUNT=2', ['02-09', '02-11']],
     ['FREQ=MONTHLY;BYDAY=2TU;COUNT=3', ['02-09', '03-09', '04-13']],
   ])('%s', async (rule, days) => {
-    expect(await starts(event(...TUESDAY, `RRULE:${rule}`))).toEqual(days.map((day) => `${day} 10:00`));
+    expect(await starts(event(...TUESDAY, `RRULE:${rule}`))).toEqual(
+      days.map((day) => `${day} 10:00`),
+    );
   });
 
   test('an endless rule stops six months ahead', async () => {
@@ -103,13 +108,21 @@ describe('recurrence', () => {
   });
 
   test('an exception may name a whole day', async () => {
-    const series = event(...startsIn('Asia/Tashkent', '20270209T020000'), 'RRULE:FREQ=DAILY;COUNT=3', 'EXDATE;VALUE=DATE:20270210');
+    const series = event(
+      ...startsIn('Asia/Tashkent', '20270209T020000'),
+      'RRULE:FREQ=DAILY;COUNT=3',
+      'EXDATE;VALUE=DATE:20270210',
+    );
     expect(await starts(series)).toEqual(['02-09 02:00', '02-11 02:00']);
   });
 
   test('a moved or cancelled occurrence keeps its id', async () => {
     const series = event(...TUESDAY, 'RRULE:FREQ=WEEKLY;COUNT=3');
-    const moved = event('RECURRENCE-ID:20270216T050000Z', 'DTSTART:20270217T090000Z', 'DURATION:PT1H');
+    const moved = event(
+      'RECURRENCE-ID:20270216T050000Z',
+      'DTSTART:20270217T090000Z',
+      'DURATION:PT1H',
+    );
     const cancelled = event('RECURRENCE-ID;TZID=Asia/Tashkent:20270223T100000', 'STATUS:CANCELLED');
     const ids = (await lessons(series)).map(({ id }) => id);
     expect(new Set(ids).size).toBe(3);
@@ -128,7 +141,11 @@ describe('recurrence', () => {
 
 test.each([
   [[...TUESDAY, 'RDATE:20270211T050000Z'], 'RDATE', /RDATE is not supported/],
-  [[...TUESDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270209T050000Z'], 'RECURRENCE-ID', /THISANDFUTURE/],
+  [
+    [...TUESDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270209T050000Z'],
+    'RECURRENCE-ID',
+    /THISANDFUTURE/,
+  ],
   [[...TUESDAY, 'RRULE:FREQ=WEEKLY', 'RRULE:FREQ=MONTHLY'], 'RRULE', /second RRULE/],
   [startsIn('Mars/Olympus', '20270209T100000'), 'DTSTART', /"Mars\/Olympus" is unknown/],
   [startsIn('Customized Time Zone', '20270209T100000'), 'DTSTART', /is unknown/],

@@ -11,9 +11,7 @@ const withDate = (...dates) =>
 const withStart = (start) => `${HEADER}\n2027-02-09,"${start}",09:50,Fizika,408`;
 
 const workbook = (...sheets) =>
-  writeXlsxFile(
-    sheets.map((data, index) => ({ data, sheet: `Sheet ${index + 1}` })),
-  ).toBuffer();
+  writeXlsxFile(sheets.map((data, index) => ({ data, sheet: `Sheet ${index + 1}` }))).toBuffer();
 const formatted = (value, format) => ({ value, format });
 
 async function expectTheLesson(content) {
@@ -58,7 +56,13 @@ describe('a file as an office saves it reads like a clean one', () => {
       ['Dars jadvali'],
       [],
       HEADER.split(','),
-      [formatted(new Date('2027-02-09'), 'dd.mm.yyyy'), 8.3, formatted(590 / 1440, 'hh:mm'), 'Fizika', 408],
+      [
+        formatted(new Date('2027-02-09'), 'dd.mm.yyyy'),
+        8.3,
+        formatted(590 / 1440, 'hh:mm'),
+        'Fizika',
+        408,
+      ],
     ]).then(expectTheLesson));
 
   test('every sheet with the columns is read, and the others are listed', async () => {
@@ -90,7 +94,7 @@ describe('a file that cannot be read for certain is refused with its cause', () 
     [`${HEADER}\n2027-02-09,8:30,9:50,Fizika,"3,15221E+11"`, 'room', /lost its digits/],
     [`${HEADER}\n2027-02-09,8:30,9:50,Fizika, kimyo,408`, undefined, /more cells than the header/],
     [`${HEADER}\n2027-02-09,8:30,9:50,"Fizika,408`, undefined, /quotation mark/],
-  ])('%#: %2$s', async (content, column, cause) => {
+  ])('case %#', async (content, column, cause) => {
     const problem = await firstProblem(content);
     expect(problem).toMatchObject({ row: 2, cause: expect.stringMatching(cause) });
     expect(problem.column).toBe(column);
@@ -107,7 +111,11 @@ describe('a file that cannot be read for certain is refused with its cause', () 
     ['a column twice', `${HEADER},Xona\n`, /both mean room/],
     ['nothing', '', /empty/],
     ['Windows-1251 headers', windows1251('Дата;Начало;Конец;Предмет\n'), /CSV UTF-8/],
-    ['Windows-1251 values', windows1251(withDate('9.2.27').replace('Fizika', 'Физика')), /CSV UTF-8/],
+    [
+      'Windows-1251 values',
+      windows1251(withDate('9.2.27').replace('Fizika', 'Физика')),
+      /CSV UTF-8/,
+    ],
     ['UTF-16', Buffer.from(`\uFEFF${withDate('9.2.27')}`, 'utf16le'), /CSV UTF-8/],
     ['an old .xls', XLS, /save it as CSV UTF-8 or XLSX/],
     ['another kind of zip', zipSync({ 'a.txt': new Uint8Array(9) }), /not a readable XLSX/],
