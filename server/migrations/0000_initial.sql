@@ -75,6 +75,22 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_previousRefreshDigest_unique" UNIQUE("previous_refresh_digest")
 );
 --> statement-breakpoint
+CREATE TABLE "face_prompts" (
+	"student_id" text NOT NULL,
+	"purpose" text NOT NULL,
+	"prompt_id" text NOT NULL,
+	"poses" jsonb NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "face_prompts_student_id_purpose_pk" PRIMARY KEY("student_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "face_references" (
+	"student_id" text PRIMARY KEY NOT NULL,
+	"photo_url" text NOT NULL,
+	"descriptor" real[],
+	"problem" text
+);
+--> statement-breakpoint
 CREATE TABLE "grades" (
 	"student_id" text NOT NULL,
 	"subject_id" text NOT NULL,
@@ -195,6 +211,8 @@ ALTER TABLE "subject_spellings" ADD CONSTRAINT "subject_spellings_group_id_group
 ALTER TABLE "subjects" ADD CONSTRAINT "subjects_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_prompts" ADD CONSTRAINT "face_prompts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_references" ADD CONSTRAINT "face_references_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

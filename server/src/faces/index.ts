@@ -1,3 +1,6 @@
-import type { Feature } from '../platform/http/types';
-
-export const facesFeature: Feature = () => {};
+export { askForFace, checkFace } from './check';
+export { enrolPhoto, hasUsablePhoto, storePhoto } from './photos';
+export { FaceCheckBusy } from './pool';
+export { spendPrompt } from './prompts';
+export { facesFeature } from './routes';
+export type { Judgement } from './verdict';
