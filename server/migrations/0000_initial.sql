@@ -112,6 +112,47 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_studentId_onceKey_unique" UNIQUE("student_id","once_key")
 );
 --> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"student_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"description" text,
+	"amount_tiyin" bigint NOT NULL,
+	"due_date" date NOT NULL,
+	"reference" text,
+	"reference_key" text,
+	"automatic" boolean DEFAULT false NOT NULL,
+	"state" text DEFAULT 'unpaid' NOT NULL,
+	"provider" text,
+	"pending_since" timestamp with time zone,
+	"paid_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invoices_referenceKey_unique" UNIQUE("reference_key")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "payments_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"invoice_id" text NOT NULL,
+	"provider" text NOT NULL,
+	"external_id" text NOT NULL,
+	"document_no" text,
+	"provider_time" bigint,
+	"amount_tiyin" bigint NOT NULL,
+	"state" text DEFAULT 'started' NOT NULL,
+	"abandoned" boolean DEFAULT false NOT NULL,
+	"surplus" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"cancelled_at" timestamp with time zone,
+	"reason" integer,
+	"note" text,
+	"review" text,
+	"reversal_due_at" timestamp with time zone,
+	"reversal_tries" integer DEFAULT 0 NOT NULL,
+	"reversal_error" text,
+	CONSTRAINT "payments_provider_externalId_unique" UNIQUE("provider","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "completed_writes" (
 	"caller" text NOT NULL,
 	"key" text NOT NULL,
@@ -158,6 +199,27 @@ CREATE TABLE "late_answers" (
 CREATE TABLE "question_sets" (
 	"id" text PRIMARY KEY NOT NULL,
 	"questions" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "retake_fee" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"amount_tiyin" bigint NOT NULL,
+	"days_to_pay" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "retakes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"student_id" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"applied_in_semester" integer NOT NULL,
+	"state" text DEFAULT 'submitted' NOT NULL,
+	"note" text,
+	"comment" text,
+	"invoice_id" text,
+	"exam_id" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "retakes_invoiceId_unique" UNIQUE("invoice_id"),
+	CONSTRAINT "retakes_studentId_subjectId_appliedInSemester_unique" UNIQUE("student_id","subject_id","applied_in_semester")
 );
 --> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
@@ -216,10 +278,15 @@ ALTER TABLE "face_references" ADD CONSTRAINT "face_references_student_id_student
 ALTER TABLE "grades" ADD CONSTRAINT "grades_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "late_answers" ADD CONSTRAINT "late_answers_attempt_id_attempts_id_fk" FOREIGN KEY ("attempt_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retakes" ADD CONSTRAINT "retakes_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retakes" ADD CONSTRAINT "retakes_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retakes" ADD CONSTRAINT "retakes_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -228,9 +295,16 @@ CREATE INDEX "enrolments_student_id_index" ON "enrolments" USING btree ("student
 CREATE INDEX "enrolments_group_id_index" ON "enrolments" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "sessions_student_id_index" ON "sessions" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "notifications_student_id_id_index" ON "notifications" USING btree ("student_id","id");--> statement-breakpoint
+CREATE INDEX "invoices_student_id_index" ON "invoices" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "invoices_pending_since_index" ON "invoices" USING btree ("pending_since") WHERE "invoices"."pending_since" is not null;--> statement-breakpoint
+CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "payments_provider_time_index" ON "payments" USING btree ("provider_time");--> statement-breakpoint
+CREATE INDEX "payments_reversal_due_at_index" ON "payments" USING btree ("reversal_due_at") WHERE "payments"."reversal_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_credit_per_invoice" ON "payments" USING btree ("invoice_id") WHERE "payments"."state" = 'paid' and not "payments"."surplus";--> statement-breakpoint
 CREATE INDEX "completed_writes_created_at_index" ON "completed_writes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "attempts_owner_id_student_id_index" ON "attempts" USING btree ("owner_id","student_id");--> statement-breakpoint
 CREATE INDEX "attempts_running" ON "attempts" USING btree ("deadline") WHERE "attempts"."state" = 'inProgress';--> statement-breakpoint
+CREATE INDEX "retakes_subject_id_index" ON "retakes" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "lessons_group_id_start_index" ON "lessons" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_start_index" ON "lessons" USING btree ("start");--> statement-breakpoint
 CREATE UNIQUE INDEX "lessons_exam_id_index" ON "lessons" USING btree ("exam_id") WHERE exam_id is not null;--> statement-breakpoint

@@ -24,7 +24,7 @@ export {
   type ClickSettings,
   type PaymeSettings,
 } from './settings';
-export { invoices } from './tables';
+export { invoices, type InvoiceRecord } from './tables';
 export { formatMoney } from './wording';
 
 export const paymentsFeature: Feature = (routes, portal) => {

@@ -37,8 +37,14 @@ export const invoicesImport = defineImporter({
       aliases: ['type', 'tur', 'turi', 'toʻlov turi', 'вид', 'тип', 'вид оплаты', 'вид платежа'],
       choices: {
         tuition: [
-          ...['contract', 'kontrakt', 'shartnoma', 'kontrakt toʻlovi', 'toʻlov-kontrakt'],
-          ...['контракт', 'обучение', 'оплата обучения'],
+          'contract',
+          'kontrakt',
+          'shartnoma',
+          'kontrakt toʻlovi',
+          'toʻlov-kontrakt',
+          'контракт',
+          'обучение',
+          'оплата обучения',
         ],
         retake: ['qayta topshirish', 'qayta oʻqish', 'пересдача'],
       },

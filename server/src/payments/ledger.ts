@@ -120,6 +120,8 @@ export async function creditOf(db: Db, invoiceId: string): Promise<Attempt> {
     .select({ invoice: invoices, payment: payments })
     .from(payments)
     .innerJoin(invoices, eq(invoices.id, payments.invoiceId))
-    .where(and(eq(invoices.id, invoiceId), eq(payments.state, 'paid'), eq(payments.surplus, false)));
+    .where(
+      and(eq(invoices.id, invoiceId), eq(payments.state, 'paid'), eq(payments.surplus, false)),
+    );
   return found(rows, 'receipt');
 }

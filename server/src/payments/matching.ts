@@ -23,7 +23,8 @@ export function dropRepeats(listed: readonly Bill[]) {
     const key = `${slotOf(bill)} ${bill.amountTiyin} ${bill.description ?? ''}`;
     const first = firstRows.get(key);
     if (first === undefined) firstRows.set(key, bill.row);
-    else repeats.push({ row: bill.row, cause: `repeats row ${first}; to bill both, give each an id` });
+    else
+      repeats.push({ row: bill.row, cause: `repeats row ${first}; to bill both, give each an id` });
     return first === undefined;
   });
   return { bills, repeats };

@@ -46,7 +46,12 @@ async function bill(portal: Portal, tx: Tx, given: z.infer<typeof newInvoiceSche
       throw conflict('reference_taken', 'Another invoice has this reference.');
     }
   }
-  const invoice = await raiseInvoice(portal, tx, { ...terms, description, reference, referenceKey });
+  const invoice = await raiseInvoice(portal, tx, {
+    ...terms,
+    description,
+    reference,
+    referenceKey,
+  });
   await announce(portal, tx, 'issued', [invoice]);
   return invoice.id;
 }

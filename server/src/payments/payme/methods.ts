@@ -33,7 +33,10 @@ export interface Call {
 type Method = (call: Call, params: unknown) => Promise<object>;
 
 const method =
-  <Params>(schema: z.ZodType<Params>, run: (call: Call, params: Params) => Promise<object>): Method =>
+  <Params>(
+    schema: z.ZodType<Params>,
+    run: (call: Call, params: Params) => Promise<object>,
+  ): Method =>
   async (call, params) => {
     const parsed = schema.safeParse(params);
     if (parsed.success) return run(call, parsed.data);

@@ -12,7 +12,9 @@ const COLOR = { text: '#24161A', muted: '#6B585D', brand: '#912338', line: '#E8D
 // The fonts built into PDF have neither Cyrillic nor the Uzbek ʻ.
 const onest = (weight: string) =>
   readFileSync(
-    createRequire(import.meta.url).resolve(`@expo-google-fonts/onest/${weight}/Onest_${weight}.ttf`),
+    createRequire(import.meta.url).resolve(
+      `@expo-google-fonts/onest/${weight}/Onest_${weight}.ttf`,
+    ),
   );
 const REGULAR = onest('400Regular');
 const BOLD = onest('700Bold');

@@ -1,0 +1,134 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { z } from 'zod';
+import { idParamsSchema, idSchema } from '@portal/contract/common';
+import { toSoum, toTiyin } from '@portal/contract/money';
+import {
+  retakeListSchema,
+  retakeRequestSchema,
+  retakeSchema,
+  retakeStateSchema,
+} from '@portal/contract/retakes';
+import { tellStudents } from '../live';
+import { found } from '../platform/errors';
+import { once } from '../platform/http/once';
+import type { Api } from '../platform/http/types';
+import type { Portal } from '../platform/portal';
+import { apply, retakeById, selectRetakes, showRetake, standingOf } from './applications';
+import { decide, decisionSchema, DEFAULT_DAYS_TO_PAY, feeUzsSchema } from './decisions';
+import { retakeFee, retakes } from './tables';
+
+const PAGE_SIZE = 500;
+const officeRetakeSchema = retakeSchema.extend({ studentNo: z.string() });
+const feeSchema = z.object({
+  amountUzs: feeUzsSchema,
+  daysToPay: z.number().int().min(1).max(365).default(DEFAULT_DAYS_TO_PAY),
+});
+
+export function studentRoutes(student: Api, portal: Portal): void {
+  const feeQuery = portal.db.select().from(retakeFee).prepare('retake_fee');
+
+  student.get(
+    '/retakes',
+    {
+      schema: {
+        summary: "The student's applications, and the failed subjects open to apply for",
+        response: { 200: retakeListSchema },
+      },
+    },
+    async ({ studentId }) => {
+      const { applications, eligible } = await standingOf(portal, portal.db, studentId);
+      const [fee] = await feeQuery.execute();
+      const feeUzs = fee ? toSoum(fee.amountTiyin) : null;
+      return { retakes: applications.map(showRetake), eligible, feeUzs };
+    },
+  );
+
+  student.post(
+    '/retakes',
+    {
+      schema: {
+        summary: 'Apply to retake a failed subject',
+        body: retakeRequestSchema,
+        response: { 200: retakeSchema },
+      },
+    },
+    (request) =>
+      once(portal, request, async (tx) => {
+        const { studentId, body } = request;
+        const wish = { studentId, subjectId: body.subjectId, note: body.note || null };
+        return showRetake(await apply(portal, tx, wish));
+      }),
+  );
+}
+
+export function officeRoutes(office: Api, portal: Portal): void {
+  const { db } = portal;
+
+  office.get(
+    '/retakes',
+    {
+      schema: {
+        summary: `Retake applications by id, ${PAGE_SIZE} at a time; "after" takes the last id`,
+        querystring: z
+          .object({ state: retakeStateSchema, subjectId: idSchema, after: idSchema })
+          .partial(),
+        response: { 200: z.object({ retakes: z.array(officeRetakeSchema) }) },
+      },
+    },
+    async ({ query: { state, subjectId, after } }) => {
+      const where = and(
+        state && eq(retakes.state, state),
+        subjectId ? eq(retakes.subjectId, subjectId) : undefined,
+        after ? gt(retakes.id, after) : undefined,
+      );
+      return { retakes: await selectRetakes(db, where).orderBy(retakes.id).limit(PAGE_SIZE) };
+    },
+  );
+
+  office.post(
+    '/retakes/:id/decision',
+    {
+      schema: {
+        summary: 'Approve an application, which raises its invoice, or reject it',
+        params: idParamsSchema,
+        body: decisionSchema,
+        response: { 200: officeRetakeSchema },
+      },
+    },
+    ({ params, body }) =>
+      portal.transaction(async (tx) => {
+        await decide(portal, tx, params.id, body);
+        return retakeById(tx, params.id);
+      }),
+  );
+
+  office.get(
+    '/retake-fee',
+    { schema: { summary: 'The fee for one retake', response: { 200: feeSchema } } },
+    async () => {
+      const { amountTiyin, daysToPay } = found(await db.select().from(retakeFee), 'fee');
+      return { amountUzs: toSoum(amountTiyin), daysToPay };
+    },
+  );
+
+  office.put(
+    '/retake-fee',
+    {
+      schema: {
+        summary: 'Set the fee for retakes approved from now on',
+        body: feeSchema,
+        response: { 200: feeSchema },
+      },
+    },
+    ({ body }) =>
+      portal.transaction(async (tx) => {
+        const fee = { amountTiyin: toTiyin(body.amountUzs), daysToPay: body.daysToPay };
+        await tx
+          .insert(retakeFee)
+          .values(fee)
+          .onConflictDoUpdate({ target: retakeFee.single, set: fee });
+        await tellStudents(portal, tx, 'all', 'retakes');
+        return body;
+      }),
+  );
+}
