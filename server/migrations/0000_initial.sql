@@ -222,6 +222,56 @@ CREATE TABLE "retakes" (
 	CONSTRAINT "retakes_studentId_subjectId_appliedInSemester_unique" UNIQUE("student_id","subject_id","applied_in_semester")
 );
 --> statement-breakpoint
+CREATE TABLE "material_progress" (
+	"student_id" text NOT NULL,
+	"material_id" text NOT NULL,
+	"position_sec" integer NOT NULL,
+	"page_pos" integer NOT NULL,
+	"percent" integer NOT NULL,
+	"finished" boolean NOT NULL,
+	"saved_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "material_progress_student_id_material_id_pk" PRIMARY KEY("student_id","material_id")
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" text PRIMARY KEY NOT NULL,
+	"topic_id" text NOT NULL,
+	"order" integer NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"url" text NOT NULL,
+	"body" text NOT NULL,
+	"duration_sec" integer
+);
+--> statement-breakpoint
+CREATE TABLE "topic_files" (
+	"topic_id" text NOT NULL,
+	"url" text NOT NULL,
+	CONSTRAINT "topic_files_topic_id_url_pk" PRIMARY KEY("topic_id","url")
+);
+--> statement-breakpoint
+CREATE TABLE "topic_passes" (
+	"student_id" text NOT NULL,
+	"topic_id" text NOT NULL,
+	CONSTRAINT "topic_passes_student_id_topic_id_pk" PRIMARY KEY("student_id","topic_id")
+);
+--> statement-breakpoint
+CREATE TABLE "topic_tests" (
+	"topic_id" text PRIMARY KEY NOT NULL,
+	"question_set_id" text NOT NULL,
+	"question_count" integer NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"pass_score" double precision NOT NULL,
+	"max_attempts" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" text PRIMARY KEY NOT NULL,
+	"subject_id" text NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
 	"student_id" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
@@ -287,6 +337,15 @@ ALTER TABLE "late_answers" ADD CONSTRAINT "late_answers_attempt_id_attempts_id_f
 ALTER TABLE "retakes" ADD CONSTRAINT "retakes_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retakes" ADD CONSTRAINT "retakes_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retakes" ADD CONSTRAINT "retakes_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_progress" ADD CONSTRAINT "material_progress_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "material_progress" ADD CONSTRAINT "material_progress_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_files" ADD CONSTRAINT "topic_files_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_passes" ADD CONSTRAINT "topic_passes_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_passes" ADD CONSTRAINT "topic_passes_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_tests" ADD CONSTRAINT "topic_tests_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_tests" ADD CONSTRAINT "topic_tests_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -305,6 +364,11 @@ CREATE INDEX "completed_writes_created_at_index" ON "completed_writes" USING btr
 CREATE INDEX "attempts_owner_id_student_id_index" ON "attempts" USING btree ("owner_id","student_id");--> statement-breakpoint
 CREATE INDEX "attempts_running" ON "attempts" USING btree ("deadline") WHERE "attempts"."state" = 'inProgress';--> statement-breakpoint
 CREATE INDEX "retakes_subject_id_index" ON "retakes" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "material_progress_material_id_index" ON "material_progress" USING btree ("material_id");--> statement-breakpoint
+CREATE INDEX "materials_topic_id_index" ON "materials" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "topic_files_url_index" ON "topic_files" USING btree ("url");--> statement-breakpoint
+CREATE INDEX "topic_passes_topic_id_index" ON "topic_passes" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "topics_subject_id_index" ON "topics" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "lessons_group_id_start_index" ON "lessons" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_start_index" ON "lessons" USING btree ("start");--> statement-breakpoint
 CREATE UNIQUE INDEX "lessons_exam_id_index" ON "lessons" USING btree ("exam_id") WHERE exam_id is not null;--> statement-breakpoint

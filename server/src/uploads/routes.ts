@@ -20,7 +20,16 @@ import type { Upload } from './tables';
 const MAX_OFFICE_FILE_BYTES = 2048 * 1024 * 1024;
 const MAX_LOOSE_BYTES = 50 * MAX_FILE_BYTES;
 export const VIDEO_TYPES = ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm'];
-export const AUDIO_TYPES = ['audio/mpeg', 'audio/mp4', 'audio/x-m4a', 'audio/aac', 'audio/flac', 'audio/wav', 'audio/ogg', 'audio/ogg; codecs=opus'];
+export const AUDIO_TYPES = [
+  'audio/mpeg',
+  'audio/mp4',
+  'audio/x-m4a',
+  'audio/aac',
+  'audio/flac',
+  'audio/wav',
+  'audio/ogg',
+  'audio/ogg; codecs=opus',
+];
 
 export const sendUpload = ({ files }: Portal, reply: FastifyReply, upload: Upload) =>
   reply

@@ -1,0 +1,35 @@
+import type { SubjectList } from '@portal/contract/study';
+import { semesterFinder, type Subject } from '../academics';
+import type { Portal } from '../platform/portal';
+import { ownSubjects } from './access';
+import { pathsOf, withMastery } from './path';
+
+/** The semester under way or, if it has no subjects yet, the last one that has. */
+async function currentSemester({ db, clock }: Portal, own: readonly Subject[], all: number[]) {
+  if (all.length < 2) return all[0] ?? 1;
+  const groupIds = [...new Set(own.map(({ groupId }) => groupId))];
+  const semesterOf = await semesterFinder(db, groupIds);
+  // A retake puts the student with a younger group as well.
+  const current = Math.max(...groupIds.map((id) => semesterOf(id, clock.today())));
+  return all.findLast((semester) => semester <= current) ?? Math.min(...all);
+}
+
+export async function subjectListOf(
+  portal: Portal,
+  studentId: string,
+  wanted: number | undefined,
+): Promise<SubjectList> {
+  const own = await ownSubjects(portal, studentId);
+  const semesters = [...new Set(own.map(({ semester }) => semester))].sort((a, b) => a - b);
+  const semester = wanted ?? (await currentSemester(portal, own, semesters));
+  const listed = own
+    .filter((subject) => subject.semester === semester)
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  const paths = await pathsOf(
+    portal,
+    studentId,
+    listed.map(({ id }) => id),
+  );
+  const subjects = listed.map((subject) => withMastery(subject, paths.get(subject.id)));
+  return { semester, semesters, subjects };
+}
