@@ -3,5 +3,5 @@ import { buildWeb } from './buildWeb.mjs';
 import { installLibraries } from './install.mjs';
 
 installLibraries();
-await buildServer();
+if (!process.argv.includes('--web-only')) await buildServer();
 buildWeb();

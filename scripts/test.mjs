@@ -1,10 +1,14 @@
 import { installLibraries } from './install.mjs';
-import { step } from './run.mjs';
+import { sideBySide, step } from './run.mjs';
 
 installLibraries();
-step('Lint', 'npm run --silent lint');
-step('Format', 'npx prettier --check --cache .');
-step('Types', 'npm run --silent types');
-step('Server and contract tests', 'npm run --silent test:server');
-step('App tests', 'npm run --silent test:app');
+// The longest come first.
+await sideBySide({
+  'server tests': 'npm run --silent test:server',
+  'web build': 'node scripts/build.mjs --web-only',
+  'app tests': 'npm run --silent test:app',
+  types: 'npm run --silent types',
+  lint: 'npm run --silent lint',
+  format: 'npx prettier --check --cache .',
+});
 step('Browser tests', 'npm run --silent e2e');
