@@ -6,6 +6,8 @@ import type { Api } from './platform/http/types';
 import { ensureOfficeKey } from './platform/officeKey';
 import { openPortal, type Portal } from './platform/portal';
 
+const SWEEP_MS = 50;
+
 export interface Server {
   app: Api;
   portal: Portal;
@@ -27,7 +29,9 @@ export async function createServer(config: Config): Promise<Server> {
     });
     await demo?.seedOnce(portal, app, officeKey);
     const close = async () => {
-      await app.close();
+      // A kept-alive connection would otherwise linger after its last reply.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
+      await app.close().finally(() => clearInterval(sweep));
       await portal.close();
     };
     return { app, portal, officeKey, close };

@@ -33,6 +33,8 @@ export async function receiveFile<T>(
     if (part.file.truncated) throw fileTooLarge(maxBytes);
     return result;
   } catch (error) {
+    // Left unread, the rest of the body would stall the sender, who would never see the refusal.
+    request.raw.unpipe().resume();
     throw error instanceof PortalError ? error : asRefusal(error);
   }
 }
