@@ -1,13 +1,14 @@
 import { mkdir } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
 import { Clock } from './clock';
 import { readPlatformSettings, type Config, type PlatformSettings } from './config';
+import { openDatabase } from './database/open';
 import type { Database, Db, Tx } from './database/types';
 import { Events } from './events';
 import { settleFact } from './facts';
 import { FileStore } from './fileStore';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
+import { mediaFolder, MIGRATIONS_FOLDER } from './paths';
 import { createSigner, randomSecret, type Signer } from './secrets';
 import { Signals } from './signals';
 
@@ -38,10 +39,9 @@ export function perPortal<State>(create: (portal: Portal) => State): (portal: Po
   };
 }
 
-async function openDatabase(config: Config, url: string | undefined, log: Log): Promise<Database> {
-  const database = url
-    ? await (await import('./database/postgres')).openPostgres(url, log)
-    : await (await import('./database/embedded')).openEmbedded(join(config.dataDir, 'db'), log);
+async function openInMode(config: Config, url: string | undefined, log: Log): Promise<Database> {
+  const database = await openDatabase(config.dataDir, url, log);
+  await database.migrate(MIGRATIONS_FOLDER);
   const wanted = config.demo ? 'demo' : 'real';
   if ((await settleFact(database.db, 'mode', wanted)) === wanted) return database;
   await database.close();
@@ -56,7 +56,7 @@ export async function openPortal(config: Config): Promise<Portal> {
   const settings = readPlatformSettings(config.env);
   const log = createLog(settings.logLevel);
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const database = await openDatabase(config, settings.databaseUrl, log);
+  const database = await openInMode(config, settings.databaseUrl, log);
   const signals = new Signals(database);
   await signals.start();
   const jobs = new Jobs(log);
@@ -71,7 +71,7 @@ export async function openPortal(config: Config): Promise<Portal> {
     db: database.db,
     clock: new Clock(settings.utcOffset, config.startAt),
     events: new Events(),
-    files: new FileStore(resolve(config.dataDir, 'media')),
+    files: new FileStore(mediaFolder(config.dataDir)),
     sign: createSigner(await settleFact(database.db, 'secret', randomSecret())),
     async transaction(work) {
       const actions: (() => void)[] = [];

@@ -3,7 +3,6 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SECOND } from '@portal/contract/time';
 import type { Log } from '../log';
-import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database, Db, Listener } from './types';
 
 const POOL_SIZE = 20;
@@ -12,11 +11,11 @@ const RECONNECT_AFTER = SECOND / 5;
 const MIGRATION_LOCK = 7_270_001;
 
 /** Servers that start together take turns. Closing the connection frees the lock. */
-async function migrateOnce(pool: pg.Pool) {
+async function migrateOnce(pool: pg.Pool, migrationsFolder: string) {
   const client = await pool.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
+    await migrate(drizzle({ client }), { migrationsFolder });
   } finally {
     client.release(true);
   }
@@ -57,13 +56,17 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   pool.on('error', () => {});
   // Without a handler, a connection that dies inside a transaction would end the process.
   pool.on('connect', (client) => client.on('error', logLoss));
-  await migrateOnce(pool);
+  const probe = await pool.connect().catch((cause: Error & { code?: string }) => {
+    throw new Error(`DATABASE_URL does not answer: ${cause.message || cause.code}`, { cause });
+  });
+  probe.release();
 
   const onClient = (client: pg.Pool | pg.PoolClient) =>
     drizzle({ client, casing: 'snake_case' }) as unknown as Db;
   let stopListening: (() => Promise<void>) | undefined;
   return {
     db: onClient(pool),
+    migrate: (folder) => migrateOnce(pool, folder),
     // Drizzle would keep the connection for ever if BEGIN itself failed.
     async transaction(work) {
       const client = await pool.connect();

@@ -24,6 +24,8 @@ export interface Listener {
 
 export interface Database {
   db: Db;
+  /** Applies those of the folder's migrations that the database lacks. */
+  migrate(folder: string): Promise<void>;
   transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
   /** Hears the other servers that share this database. The embedded one cannot be shared. */
   listen?(channel: string, listener: Listener): Promise<void>;
