@@ -30,3 +30,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+// The real icon loads its font after the first render, outside any test's control.
+jest.mock('@/components/Icon', () => ({ Icon: () => null }));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => ({ status: 'denied' }),
+  getAllScheduledNotificationsAsync: async () => [],
+}));

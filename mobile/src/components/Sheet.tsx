@@ -64,6 +64,7 @@ export function Sheet({ label, onClose, testID, children }: SheetProps) {
         style={{ marginHorizontal }}
         enableDynamicSizing={false}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         activeOffsetY={[-8, 8]}
         onClose={onClose}
         backdropComponent={Backdrop}

@@ -1,30 +1,46 @@
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
-import { useCachedRead } from '@/hooks/useCachedRead';
+import { ClockHint, UniversityTime } from '@/components/timetable/ClockHint';
+import { TimetableSheet } from '@/components/timetable/sheet/TimetableSheet';
+import { TodayAgenda } from '@/components/timetable/TodayAgenda';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow, useToday } from '@/hooks/useNow';
-import { timetableRead } from '@/store/reads/timetable';
+import { useToday } from '@/hooks/useNow';
+import { useSchedule } from '@/hooks/useSchedule';
+import { showDay, useTimetableSheet } from '@/hooks/useTimetableSheet';
+import { clock } from '@/services/clock';
+import { agendaAt } from '@/utils/timetable/agenda';
+import { dayWorthOpening } from '@/utils/timetable/weeks';
 
 export function TodayScreen() {
+  const { t } = useTranslation();
   const format = useFormat();
-  const now = useNow();
-  const read = useCachedRead(timetableRead);
-  const ahead = read.data?.lessons.filter(({ end }) => Date.parse(end) > now).slice(0, 2);
+  const today = useToday();
+  const { read, schedule } = useSchedule();
+  const sheet = useTimetableSheet();
+  const sheetOpen = useIsFocused() && Boolean(sheet.day ?? sheet.lessonId);
   return (
     <Screen
       tab
       testID="today-screen"
       read={read}
-      title={format.dayTitle(useToday())}
-      subtitle={format.time(now)}
+      title={format.dayTitle(today)}
+      subtitle={<UniversityTime />}
+      action={
+        <RoundButton
+          variant="floating"
+          icon="calendar"
+          testID="open-timetable"
+          label={t('timetable.title')}
+          disabled={!schedule}
+          onPress={() => schedule && showDay(dayWorthOpening(agendaAt(schedule, clock.now())))}
+        />
+      }
     >
-      {ahead?.map((lesson) => (
-        <Card key={lesson.id} testID={Date.parse(lesson.start) <= now ? 'now-card' : 'next-card'}>
-          <AppText size="heading">{lesson.subjectName}</AppText>
-          <AppText tone="muted">{`${format.moment(lesson.start)} · ${lesson.room}`}</AppText>
-        </Card>
-      ))}
+      <ClockHint />
+      {schedule && <TodayAgenda schedule={schedule} />}
+      {schedule && sheetOpen && <TimetableSheet read={read} schedule={schedule} {...sheet} />}
     </Screen>
   );
 }
