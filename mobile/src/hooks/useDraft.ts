@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { z } from 'zod';
-import { studentStorage } from '@/storage/storage';
+import { DRAFTS, studentStorage } from '@/storage/storage';
 import { useStudent } from './useAppState';
 
 /**
@@ -9,7 +9,7 @@ import { useStudent } from './useAppState';
  */
 export function useDraft<Draft>(name: string, schema: z.ZodType<Draft>, empty: Draft) {
   const studentId = useStudent().id;
-  const key = `draft/${name}`;
+  const key = `${DRAFTS}${name}`;
   const [loaded, setLoaded] = useState<{ key: string; draft: Draft }>();
   const latest = useRef(empty);
 
@@ -34,7 +34,10 @@ export function useDraft<Draft>(name: string, schema: z.ZodType<Draft>, empty: D
     draft: loaded?.key === key ? loaded.draft : undefined,
     change(edit: (draft: Draft) => Draft): Promise<void> {
       show(edit(latest.current));
-      return studentStorage(studentId).writeIfPossible(key, latest.current);
+      const storage = studentStorage(studentId);
+      // An emptied draft is not unsent work.
+      const isEmpty = JSON.stringify(latest.current) === JSON.stringify(empty);
+      return isEmpty ? storage.remove(key) : storage.writeIfPossible(key, latest.current);
     },
     clear(): Promise<void> {
       show(empty);

@@ -1,10 +1,4 @@
-import { selectLocale } from '@/services/preferences';
-import { notificationsRead } from '@/store/reads/notifications';
-import { useAppState } from './useAppState';
-import { useCachedRead } from './useCachedRead';
 import { useChatUnread } from './useChatUnread';
+import { useFeed } from './useFeed';
 
-export function useUnreadCounts() {
-  const feed = useCachedRead(notificationsRead(useAppState(selectLocale))).data;
-  return { notifications: feed?.unread ?? 0, chat: useChatUnread() };
-}
+export const useUnreadCounts = () => ({ notifications: useFeed().unread, chat: useChatUnread() });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +9,10 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormField } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { PasswordField } from '@/components/PasswordField';
-import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useAppState } from '@/hooks/useAppState';
 import { signIn } from '@/services/account';
@@ -44,40 +44,27 @@ export function SignInScreen() {
           </Card>
           <LanguagePicker />
           {expiredLogin ? <Banner tone="info" icon="time" text={t('signIn.expired')} /> : null}
-          <Controller
+          <FormField
             control={control}
             name="login"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                testID="login-input"
-                label={t('signIn.login')}
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error && t('signIn.loginMissing')}
-                autoCapitalize="none"
-                autoCorrect={false}
-                autoComplete="username"
-                returnKeyType="next"
-                onSubmitEditing={() => setFocus('password')}
-              />
-            )}
+            testID="login-input"
+            label={t('signIn.login')}
+            invalidText={t('signIn.loginMissing')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoComplete="username"
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('password')}
           />
-          <Controller
+          <FormField
+            as={PasswordField}
             control={control}
             name="password"
-            render={({ field, fieldState }) => (
-              <PasswordField
-                ref={field.ref}
-                testID="password-input"
-                label={t('signIn.password')}
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error && t('signIn.passwordMissing')}
-                returnKeyType="go"
-                onSubmitEditing={submit}
-              />
-            )}
+            testID="password-input"
+            label={t('signIn.password')}
+            invalidText={t('signIn.passwordMissing')}
+            returnKeyType="go"
+            onSubmitEditing={submit}
           />
           <ErrorBanner code={attempt.errorCode} />
           <Button

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { signedInSchema, studentSchema, type Login, type Student } from '@portal/contract/accounts';
 import { forgetCopies } from '@/storage/copies';
-import { deviceStorage, studentStorage } from '@/storage/storage';
+import { deviceStorage, DRAFTS, studentStorage } from '@/storage/storage';
 import { store } from '@/store';
 import { studentKnown, studentLeft } from '@/store/account';
 import { api } from '@/store/api';
@@ -10,6 +10,7 @@ import { timetableRead } from '@/store/reads/timetable';
 import { createEmitter } from '@/utils/emitter';
 import { fileShelf } from './fileShelf';
 import { restoreOutbox } from './outbox';
+import { restoreReminders } from './reminders';
 import { dataOf } from './replies';
 import { beginSession, currentSession, dropSession, resumeSession, sessionExpiry } from './session';
 import { secretStore } from './secretStore';
@@ -28,7 +29,11 @@ export async function rememberStudent(student: Student): Promise<void> {
 
 /** Loads what Today needs first, so that its first frame already has Now and Next. */
 const openShelves = (studentId: string) =>
-  Promise.all([store.dispatch(loadCopy(timetableRead)), restoreOutbox(studentId)]);
+  Promise.all([
+    store.dispatch(loadCopy(timetableRead)),
+    restoreOutbox(studentId),
+    restoreReminders(studentId),
+  ]);
 
 function leave(signedOut: boolean) {
   const { student } = store.getState().account;
@@ -77,6 +82,12 @@ export async function signIn(body: Login): Promise<void> {
   await beginSession(student.id, tokens);
   await openShelves(student.id);
   await rememberStudent(student);
+}
+
+export async function hasUnsentWork(): Promise<boolean> {
+  const studentId = currentSession()?.studentId;
+  if (store.getState().outbox.some((item) => !item.minor)) return true;
+  return studentId !== undefined && (await studentStorage(studentId).keysUnder(DRAFTS)).length > 0;
 }
 
 /** Clears the student's data from the phone, unsent work included. */

@@ -4,9 +4,14 @@ import type { z } from 'zod';
 /** Part of every key. A release that changes a stored shape raises it and migrates the old keys. */
 const FORMAT = 'v1';
 
+/** Where a student's drafts lie in their storage. */
+export const DRAFTS = 'draft/';
+
 function storageUnder(prefix: string) {
   const write = (key: string, value: unknown) =>
     AsyncStorage.setItem(prefix + key, JSON.stringify(value));
+  const keysUnder = async (folder: string) =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + folder));
   return {
     /** Undefined when nothing is stored, or what is stored does not fit the schema. */
     async read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
@@ -20,10 +25,8 @@ function storageUnder(prefix: string) {
     /** For what can be had again, so that a full phone does not break the app. */
     writeIfPossible: (key: string, value: unknown) => write(key, value).catch(() => {}),
     remove: (key: string) => AsyncStorage.removeItem(prefix + key),
-    async clear() {
-      const keys = await AsyncStorage.getAllKeys();
-      await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
-    },
+    keysUnder,
+    clear: async () => AsyncStorage.multiRemove(await keysUnder('')),
   };
 }
 

@@ -7,6 +7,7 @@ import { accountSlice, reachabilityFound } from './account';
 import { api } from './api';
 import { copiesSlice } from './copies';
 import { outboxSlice } from './outbox';
+import { remindersSlice } from './reminders';
 import { settingsSlice } from './settings';
 
 export const store = configureStore({
@@ -15,6 +16,7 @@ export const store = configureStore({
     settings: settingsSlice.reducer,
     copies: copiesSlice.reducer,
     outbox: outboxSlice.reducer,
+    reminders: remindersSlice.reducer,
     api: api.reducer,
   },
   // A read carries its schema, and a semester is too large to walk on every action.

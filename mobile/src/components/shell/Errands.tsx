@@ -1,10 +1,15 @@
 import { useAssignmentErrands } from '@/hooks/useAssignmentErrands';
 import { useChatErrands } from '@/hooks/useChatErrands';
+import { useLessonReminders } from '@/hooks/useLessonReminders';
+import { usePushMessages } from '@/hooks/usePushMessages';
 import { useQuizErrands } from '@/hooks/useQuizErrands';
 import { useServerLink } from '@/hooks/useServerLink';
+import { pushGateway } from '@/services/pushGateway';
 
 /** What runs for as long as a student is signed in. It draws nothing, so it redraws nothing. */
 export function Errands() {
+  usePushMessages(pushGateway);
+  useLessonReminders();
   useAssignmentErrands();
   useChatErrands();
   useQuizErrands();

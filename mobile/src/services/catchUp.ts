@@ -1,0 +1,37 @@
+import { i18n } from '@/locales';
+import { store } from '@/store';
+import { refreshCopy } from '@/store/api';
+import { loadCopy } from '@/store/copies';
+import { notificationsRead } from '@/store/reads/notifications';
+import { timetableRead } from '@/store/reads/timetable';
+import { lessonReminders } from '@/utils/timetable/lessonReminders';
+import { scheduleOf } from '@/utils/timetable/schedule';
+import { alarms } from './alarms';
+import { boot } from './boot';
+import { clock } from './clock';
+import { selectLocale } from './preferences';
+import { setReminders } from './reminders';
+import { currentSession } from './session';
+
+const MAX_SHOWN_AT_ONCE = 5;
+
+/** What a closed app does when the system wakes it: follow changes, and show what is new. */
+export async function catchUp(): Promise<void> {
+  await boot();
+  if (!currentSession()) return;
+  const timetable = await store.dispatch(refreshCopy(timetableRead));
+  const schedule = scheduleOf(timetable, clock.utcOffset());
+  const lead = store.getState().settings.lessonReminderMinutes;
+  await setReminders('lessons', lessonReminders(i18n.t, schedule, lead, clock.now()));
+
+  const feed = notificationsRead(selectLocale(store.getState()));
+  const seen = new Set(
+    (await store.dispatch(loadCopy(feed)))?.data.notifications.map(({ id }) => id),
+  );
+  const { notifications } = await store.dispatch(refreshCopy(feed));
+  if ((await alarms.permission()) !== 'granted') return;
+  const news = notifications.filter(({ id, read }) => !read && !seen.has(id));
+  for (const notice of news.slice(0, MAX_SHOWN_AT_ONCE)) {
+    await alarms.set({ ...notice, key: `notice ${notice.id}` });
+  }
+}
