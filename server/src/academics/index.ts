@@ -8,9 +8,9 @@ import { subjectRoutes } from './subjectRoutes';
 import { subjectsImport } from './subjectsImport';
 
 export { attends, isInForce, type Enrolment } from './attends';
-export { GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
+export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
 export { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
-export { ensureGroups, findGroups, subgroupName } from './groups';
+export { ensureGroups, ensureListedGroups, findGroups, subgroupName } from './groups';
 export { moveSubject } from './merge';
 export { saveRoster } from './roster';
 export { studentNoParamsSchema } from './routes';
@@ -25,6 +25,7 @@ export {
   type StudentRecord,
 } from './students';
 export {
+  distinctNames,
   ensureSubjects,
   requireOwnSubject,
   studentsOfSubject,

@@ -5,6 +5,7 @@ import { gradeRoutes } from './routes';
 import { scaleOf } from './scale';
 
 export { setGrades, type NewGrade } from './setGrades';
+export { grades } from './tables';
 export { gradesOfStudent, type StudentGrade } from './transcript';
 
 export const gradesFeature: Feature = (routes, portal) => {
