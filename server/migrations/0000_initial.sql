@@ -300,7 +300,9 @@ CREATE TABLE "lessons" (
 	"change" text,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"source_id" text,
+	"source_kind" text,
 	"source" jsonb,
+	"semester_inferred" boolean DEFAULT false NOT NULL,
 	"exam_id" text,
 	"student_ids" jsonb
 );

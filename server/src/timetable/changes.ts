@@ -56,9 +56,14 @@ export class Changes {
     this.note({ lesson, kind: 'removed' }, false);
   }
 
+  /** Forgets the writes that are waiting. */
+  discard(): void {
+    [this.created, this.updated, this.deleted] = [[], [], []];
+  }
+
   async write(): Promise<void> {
     const { portal, tx, created, updated, deleted } = this;
-    [this.created, this.updated, this.deleted] = [[], [], []];
+    this.discard();
     await writeRows(tx, lessons, created);
     await writeRows(tx, lessons, updated, {
       onConflict: { key: ['id'], update: EVERY_FIELD.filter((field) => field !== 'id') },

@@ -1,9 +1,11 @@
+import { announceGroups, semestersChanged } from '../academics';
 import { offerImport } from '../imports';
 import type { Feature } from '../platform/http/types';
 import { feedRoutes } from './feedRoutes';
 import { holidayRoutes, lessonRoutes } from './officeRoutes';
+import { refileLessons } from './refile';
 import { studentRoutes } from './studentRoutes';
-import { timetableImport } from './timetableImport';
+import { timetableImport } from './import';
 
 export { lessonsDeleting } from './changes';
 export { scheduleExam, type ExamSitting } from './examLessons';
@@ -21,4 +23,7 @@ export const timetableFeature: Feature = (routes, portal) => {
   lessonRoutes(routes.office, portal);
   holidayRoutes(routes.office, portal);
   offerImport(portal, timetableImport);
+  portal.events.on(semestersChanged, async (tx, { groupIds }) => {
+    await announceGroups(portal, tx, await refileLessons(portal, tx, groupIds));
+  });
 };

@@ -108,6 +108,7 @@ export async function addLesson(portal: Portal, tx: Tx, given: NewLesson) {
       groupId: subject.groupId,
       subjectId: subjectFor(subject).id,
       subgroup: subgroupName(subgroup),
+      semesterInferred: !semester,
       change: 'added',
     }),
   );

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { daySchema, idParamsSchema, idSchema, nameSchema } from '@portal/contract/common';
 import { daysBetween, toIso } from '@portal/contract/time';
 import { holidaySchema } from '@portal/contract/timetable';
-import { isAnyOf, takeTurn } from '../platform/database/queries';
+import { takeImportTurn } from '../imports';
+import { isAnyOf } from '../platform/database/queries';
 import type { Db, Tx } from '../platform/database/types';
 import { found, invalid } from '../platform/errors';
 import { once } from '../platform/http/once';
@@ -40,7 +41,7 @@ const writeInTurn = <Reply extends object>(
   write: (tx: Tx) => Promise<Reply>,
 ) =>
   once(portal, request, async (tx) => {
-    await takeTurn(tx, 'import');
+    await takeImportTurn(tx);
     return write(tx);
   });
 

@@ -46,9 +46,13 @@ export const lessons = pgTable(
     change: text().$type<NonNullable<Lesson['change']>>(),
     /** Counts the changes, for calendar programs. */
     revision: integer().notNull().default(0),
+    /** Its id in the file, and the kind of file within which such ids can be compared. */
     sourceId: text(),
+    sourceKind: text(),
     /** Its row as last imported, by which a changed row is told from an office edit. */
     source: jsonb().$type<LessonValues>(),
+    /** Nobody named its semester, so it follows its group's semester dates. */
+    semesterInferred: boolean().notNull().default(false),
     examId: text(),
     /** Set when it is for these students alone, as a retake exam is. */
     studentIds: jsonb().$type<string[]>(),
