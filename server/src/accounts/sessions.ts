@@ -60,3 +60,6 @@ export async function endSessions(portal: Portal, tx: Tx, which: SQL): Promise<v
 export async function forgetExpiredSessions({ db, clock }: Portal): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, clock.iso()));
 }
+
+export const isSessionOpen = async ({ db, clock }: Portal, id: string): Promise<boolean> =>
+  (await db.$count(sessions, and(eq(sessions.id, id), gt(sessions.expiresAt, clock.iso())))) > 0;
