@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import { useLock } from '@/hooks/useLock';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -17,8 +18,9 @@ type ConfirmDialogProps = Readonly<{
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { open, title, message, confirmLabel, destructive, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  const { concealed } = useLock();
   return (
-    <Modal visible={open} transparent aria-label={title} onRequestClose={onCancel}>
+    <Modal visible={open && !concealed} transparent aria-label={title} onRequestClose={onCancel}>
       <View className="flex-1 bg-black/60">
         <ScrollView contentContainerClassName="grow items-center justify-center p-6">
           <Card testID="confirm-dialog" className="w-full max-w-96">

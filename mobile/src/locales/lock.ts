@@ -1,3 +1,40 @@
 import { defineStrings } from './defineStrings';
 
-export const lock = defineStrings({ en: {}, ru: {}, uz: {} });
+export const lock = defineStrings({
+  en: {
+    title: 'The app is locked',
+    prompt: 'Unlock the app',
+    unlock: 'Unlock',
+    usePassword: 'Use password',
+    notRecognised: 'Not recognised. Try again.',
+    passwordLead: 'Enter your university password. Checking it needs a connection.',
+    setting: 'App lock',
+    withBiometrics: 'Asks for your fingerprint or face at launch and after a minute away.',
+    withPassword:
+      'No fingerprint or face is set up on this device. The lock will ask for your password, which needs a connection.',
+  },
+  ru: {
+    title: 'Приложение заблокировано',
+    prompt: 'Разблокировать приложение',
+    unlock: 'Разблокировать',
+    usePassword: 'Ввести пароль',
+    notRecognised: 'Не распознано. Попробуйте ещё раз.',
+    passwordLead: 'Введите университетский пароль. Для проверки нужен интернет.',
+    setting: 'Блокировка приложения',
+    withBiometrics: 'Запрашивает отпечаток или лицо при запуске и после минуты в фоне.',
+    withPassword:
+      'На этом устройстве не настроены отпечаток или лицо. Блокировка запросит пароль, а для этого нужен интернет.',
+  },
+  uz: {
+    title: 'Ilova qulflangan',
+    prompt: 'Ilovani ochish',
+    unlock: 'Qulfni ochish',
+    usePassword: 'Parol bilan ochish',
+    notRecognised: 'Tanilmadi. Qayta urinib koʻring.',
+    passwordLead: 'Universitet parolingizni kiriting. Tekshirish uchun internet kerak.',
+    setting: 'Ilova qulfi',
+    withBiometrics: 'Ishga tushganda va bir daqiqa fonda turgach, barmoq izi yoki yuzni soʻraydi.',
+    withPassword:
+      'Bu qurilmada barmoq izi yoki yuz sozlanmagan. Qulf parolni soʻraydi, buning uchun internet kerak.',
+  },
+});

@@ -1,3 +1,40 @@
 import { defineStrings } from './defineStrings';
 
-export const studentId = defineStrings({ en: {}, ru: {}, uz: {} });
+export const studentId = defineStrings({
+  en: {
+    faculty: 'Faculty',
+    group: 'Group',
+    number: 'Student number',
+    photo: 'Your photo',
+    noPhoto: 'The office has not added your photo yet',
+    code: 'QR code of your student ID',
+    renewsIn: 'New code in {{seconds}} s',
+    hint: 'Show the code to the scanner. It works offline too.',
+    brightenHint: 'Turn up the brightness and show the code to the scanner.',
+    timeInDoubt: 'Time not confirmed. If the code is refused, go online for a moment.',
+  },
+  ru: {
+    faculty: 'Факультет',
+    group: 'Группа',
+    number: 'Номер студента',
+    photo: 'Ваше фото',
+    noPhoto: 'Деканат ещё не добавил ваше фото',
+    code: 'QR-код студенческого билета',
+    renewsIn: 'Новый код через {{seconds}} с',
+    hint: 'Поднесите код к сканеру. Он работает и без интернета.',
+    brightenHint: 'Увеличьте яркость и поднесите код к сканеру.',
+    timeInDoubt: 'Время не подтверждено. Если код не примут, ненадолго подключитесь к интернету.',
+  },
+  uz: {
+    faculty: 'Fakultet',
+    group: 'Guruh',
+    number: 'Talaba raqami',
+    photo: 'Suratingiz',
+    noPhoto: 'Dekanat hali suratingizni qoʻshmagan',
+    code: 'Talaba guvohnomasining QR kodi',
+    renewsIn: '{{seconds}} soniyada yangilanadi',
+    hint: 'Kodni skanerga koʻrsating. U internetsiz ham ishlaydi.',
+    brightenHint: 'Yorqinlikni oshirib, kodni skanerga koʻrsating.',
+    timeInDoubt: 'Vaqt tasdiqlanmagan. Kod qabul qilinmasa, bir lahzaga internetga ulaning.',
+  },
+});

@@ -8,6 +8,7 @@ import { api } from '@/store/api';
 import { loadCopy } from '@/store/copies';
 import { timetableRead } from '@/store/reads/timetable';
 import { createEmitter } from '@/utils/emitter';
+import { appLock } from './appLock';
 import { fileShelf } from './fileShelf';
 import { restoreOutbox } from './outbox';
 import { restoreReminders } from './reminders';
@@ -81,6 +82,7 @@ export async function signIn(body: Login): Promise<void> {
   const { student, ...tokens } = dataOf(reply, signedInSchema);
   await beginSession(student.id, tokens);
   await openShelves(student.id);
+  appLock.open();
   await rememberStudent(student);
 }
 

@@ -5,6 +5,7 @@ import { usePushMessages } from '@/hooks/usePushMessages';
 import { useQuizErrands } from '@/hooks/useQuizErrands';
 import { useServerLink } from '@/hooks/useServerLink';
 import { pushGateway } from '@/services/pushGateway';
+import { useStudentIdErrands } from '@/hooks/useStudentIdErrands';
 
 /** What runs for as long as a student is signed in. It draws nothing, so it redraws nothing. */
 export function Errands() {
@@ -13,6 +14,7 @@ export function Errands() {
   useAssignmentErrands();
   useChatErrands();
   useQuizErrands();
+  useStudentIdErrands();
   // Last, since it starts the outbox, whose kinds the others describe.
   useServerLink();
   return null;

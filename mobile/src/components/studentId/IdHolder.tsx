@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import type { IdCard } from '@portal/contract/studentId';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+
+const PHOTO_SIZE = { width: 96, height: 128 };
+
+const Fact = ({ label, value }: Readonly<{ label: string; value: string }>) => (
+  <View className="shrink">
+    <AppText size="caption" tone="on-brand-muted">
+      {label}
+    </AppText>
+    <AppText strong tone="on-brand">
+      {value}
+    </AppText>
+  </View>
+);
+
+export function IdHolder({ card }: Readonly<{ card: IdCard }>) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="brand" testID="id-card">
+      <AppText size="title" tone="on-brand">
+        {card.fullName}
+      </AppText>
+      <View className="flex-row gap-4">
+        <View
+          accessible
+          role="img"
+          aria-label={t(card.photo ? 'studentId.photo' : 'studentId.noPhoto')}
+          style={PHOTO_SIZE}
+          className="items-center justify-center overflow-hidden rounded-row bg-brand-shade"
+        >
+          {card.photo ? (
+            <Image testID="id-photo" source={{ uri: card.photo }} style={PHOTO_SIZE} />
+          ) : (
+            <Icon name="person" size={48} tone="on-brand-muted" />
+          )}
+        </View>
+        <View className="flex-1 justify-between gap-1">
+          <Fact label={t('studentId.faculty')} value={card.faculty} />
+          <Fact label={t('studentId.group')} value={card.group} />
+          <Fact label={t('studentId.number')} value={card.studentNo} />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export interface Brightness {
+  available: boolean;
+  /** Turns the screen to its brightest, and returns the way back. */
+  raise(): () => void;
+}
