@@ -6,7 +6,9 @@ let sentry: Promise<Sentry | undefined> | undefined;
 export function startCrashReports(): void {
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-    sentry ??= import('./sentry').then((loaded) => (loaded.start(dsn), loaded)).catch(() => undefined);
+    sentry ??= import('./sentry')
+      .then((loaded) => (loaded.start(dsn), loaded))
+      .catch(() => undefined);
   }
 }
 

@@ -13,7 +13,9 @@ const TAG = 'app-lock';
 /** Android takes its picture before the app hears of leaving, so there screenshots are blocked. */
 export const shieldSwitcher: ShieldSwitcher = () => {
   const isIos = Platform.OS === 'ios';
-  const start = isIos ? enableAppSwitcherProtectionAsync(FULL_BLUR) : preventScreenCaptureAsync(TAG);
+  const start = isIos
+    ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+    : preventScreenCaptureAsync(TAG);
   const stop = () => (isIos ? disableAppSwitcherProtectionAsync() : allowScreenCaptureAsync(TAG));
   start.catch(() => {});
   return () => void stop().catch(() => {});

@@ -19,7 +19,12 @@ export function LockGate({ children }: Readonly<{ children: ReactNode }>) {
 
   return (
     <View className="flex-1">
-      <View collapsable={false} aria-hidden={concealed} className="flex-1" style={concealed && HIDDEN}>
+      <View
+        collapsable={false}
+        aria-hidden={concealed}
+        className="flex-1"
+        style={concealed && HIDDEN}
+      >
         {children}
       </View>
       {concealed && (
