@@ -1,6 +1,9 @@
-import * as Sentry from '@sentry/react-native';
 import { reportCrash, startCrashReports } from '@/services/crashReports';
-import { captureException, start } from '@/services/sentry';
+
+// Loading the SDK starts a timer that never ends, which would keep Jest from exiting.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual('@sentry/react-native');
+const { captureException, start } = jest.requireActual('@/services/sentry');
 
 const PERSONAL = ['Madina', '240101', 'secret-token'];
 
@@ -17,7 +20,10 @@ async function settle() {
   await Sentry.flush();
 }
 
-afterAll(() => Sentry.close());
+afterAll(async () => {
+  await Sentry.close();
+  jest.useRealTimers();
+});
 
 test('without a DSN nothing starts and nothing is sent', async () => {
   startCrashReports();

@@ -191,8 +191,7 @@ test('with the lock off nothing hides, and turning it on takes a recognised fing
   await openApp(<LockSetting />);
   await stayAway(120);
   expect(screen.getByText('Grades')).toBeVisible();
-  const turnOn = () =>
-    act(async () => fireEvent(screen.getByTestId('lock-switch'), 'valueChange', true));
+  const turnOn = () => act(async () => fireEvent.press(screen.getByTestId('lock-true')));
   await turnOn();
   await fail('user_cancel');
   expect(store.getState().settings.lockEnabled).toBe(false);

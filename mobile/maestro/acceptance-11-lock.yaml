@@ -18,12 +18,12 @@ name: 'acceptance 11: the lock asks before any data after two minutes in the bac
 - openLink: studentportal://settings
 - scrollUntilVisible:
     element:
-      id: lock-switch
+      id: lock-true
 - tapOn:
-    id: lock-switch
+    id: lock-true
 - extendedWaitUntil:
     visible:
-      id: lock-switch
+      id: lock-true
       checked: true
     timeout: 60000
 - openLink: studentportal://student-id

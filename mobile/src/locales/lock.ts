@@ -9,6 +9,8 @@ export const lock = defineStrings({
     notRecognised: 'Not recognised. Try again.',
     passwordLead: 'Enter your university password. Checking it needs a connection.',
     setting: 'App lock',
+    on: 'On',
+    off: 'Off',
     withBiometrics: 'Asks for your fingerprint or face at launch and after a minute away.',
     withPassword:
       'No fingerprint or face is set up on this device. The lock will ask for your password, which needs a connection.',
@@ -21,6 +23,8 @@ export const lock = defineStrings({
     notRecognised: 'Не распознано. Попробуйте ещё раз.',
     passwordLead: 'Введите университетский пароль. Для проверки нужен интернет.',
     setting: 'Блокировка приложения',
+    on: 'Вкл.',
+    off: 'Выкл.',
     withBiometrics: 'Запрашивает отпечаток или лицо при запуске и после минуты в фоне.',
     withPassword:
       'На этом устройстве не настроены отпечаток или лицо. Блокировка запросит пароль, а для этого нужен интернет.',
@@ -33,6 +37,8 @@ export const lock = defineStrings({
     notRecognised: 'Tanilmadi. Qayta urinib koʻring.',
     passwordLead: 'Universitet parolingizni kiriting. Tekshirish uchun internet kerak.',
     setting: 'Ilova qulfi',
+    on: 'Yoqiq',
+    off: 'Oʻchiq',
     withBiometrics: 'Ishga tushganda va bir daqiqa fonda turgach, barmoq izi yoki yuzni soʻraydi.',
     withPassword:
       'Bu qurilmada barmoq izi yoki yuz sozlanmagan. Qulf parolni soʻraydi, buning uchun internet kerak.',

@@ -19,7 +19,13 @@ test('a code names its student during its minute, and is refused before and afte
 
   uni.setTime(START + 60_000);
   const { studentNo, fullName, faculty, group } = student;
-  expect(await ok(verify(`${code}\n`))).toEqual({ studentNo, fullName, faculty, group, photoUrl: '' });
+  expect(await ok(verify(`${code}\n`))).toEqual({
+    studentNo,
+    fullName,
+    faculty,
+    group,
+    photoUrl: '',
+  });
   uni.setTime(START + 75_000);
   expect(await refusalOf(code)).toBe('code_expired');
   expect(await refusalOf(idCodeAt(card, START + 3_600_000))).toBe('code_expired');
@@ -37,7 +43,9 @@ test("a code cannot be made fresh, or made for another student, without that stu
 test("a suspended student's code, and that of a phone signed out, are refused", async () => {
   const [suspended, robbed] = [await uni.addStudent(), await uni.addStudent()];
   const cards = [await cardOf(suspended), await cardOf(robbed)];
-  await ok(uni.office.put(`/office/students/${suspended.studentNo}/suspension`, { suspended: true }));
+  await ok(
+    uni.office.put(`/office/students/${suspended.studentNo}/suspension`, { suspended: true }),
+  );
   await ok(uni.office.post(`/office/students/${robbed.studentNo}/password`, {}));
   expect(await refusalOf(idCodeAt(cards[0], START))).toBe('student_suspended');
   expect(await refusalOf(idCodeAt(cards[1], START))).toBe('code_revoked');

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native-paper';
 import { useAction } from '@/hooks/useAction';
 import { useSetting } from '@/hooks/useAppState';
 import { useBiometrics } from '@/hooks/useBiometrics';
 import { appLock } from '@/services/appLock';
 import { biometrics } from '@/services/biometrics';
 import { changeSettings } from '@/services/preferences';
-import { ListRow } from '../ListRow';
+import { Chips } from '../Chips';
+import { SettingCard } from '../settings/SettingCard';
 
 export function LockSetting() {
   const { t } = useTranslation();
@@ -25,18 +25,19 @@ export function LockSetting() {
     changeSettings({ lockEnabled });
   });
 
+  const title = t('lock.setting');
   return (
-    <ListRow
-      title={t('lock.setting')}
-      detail={t(hasSensor ? 'lock.withBiometrics' : 'lock.withPassword')}
-      trailing={
-        <Switch
-          testID="lock-switch"
-          aria-label={t('lock.setting')}
-          value={enabled}
-          onValueChange={(on) => void toggle.run(on)}
-        />
-      }
-    />
+    <SettingCard title={title} hint={t(hasSensor ? 'lock.withBiometrics' : 'lock.withPassword')}>
+      <Chips
+        testID="lock"
+        label={title}
+        options={[
+          { value: false, label: t('lock.off') },
+          { value: true, label: t('lock.on') },
+        ]}
+        value={enabled}
+        onChange={(wanted) => void (wanted !== enabled && toggle.run(wanted))}
+      />
+    </SettingCard>
   );
 }
