@@ -1,0 +1,1 @@
+export { RetakesScreen as default } from '@/screens/RetakesScreen';
