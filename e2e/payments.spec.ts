@@ -59,7 +59,9 @@ test('a declined card and an abandoned checkout can be tried again', async ({ pa
 
   // The same invoice, as it reads 16 minutes after its checkout opened.
   await page.route(`${uni.url}/invoices/${invoice.id}`, async (route) => {
-    const response = await route.fetch({ headers: { authorization: `Bearer ${student.accessToken}` } });
+    const response = await route.fetch({
+      headers: { authorization: `Bearer ${student.accessToken}` },
+    });
     const json = await response.json();
     json.pendingSince &&= new Date(Date.parse(json.pendingSince) - 16 * 60_000).toISOString();
     await route.fulfill({ response, json });

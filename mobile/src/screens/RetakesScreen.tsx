@@ -15,7 +15,11 @@ export function RetakesScreen() {
   return (
     <Screen testID="retakes-screen" title={t('navigation.retakes')} read={read}>
       {read.data && eligible.length + retakes.length === 0 && (
-        <EmptyState icon="checkmark-circle" title={t('retakes.none')} hint={t('retakes.noneHint')} />
+        <EmptyState
+          icon="checkmark-circle"
+          title={t('retakes.none')}
+          hint={t('retakes.noneHint')}
+        />
       )}
       {eligible.length > 0 && <SectionTitle>{t('retakes.failedSubjects')}</SectionTitle>}
       {eligible.map((subject) => (

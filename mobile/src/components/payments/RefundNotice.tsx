@@ -11,7 +11,11 @@ export function RefundNotice({ refund }: Readonly<{ refund: Refund }>) {
   const words = useInvoiceWords();
   const money = useMoney();
   const { amountUzs, provider, returnedAt } = refund;
-  const facts = [money(amountUzs), words.channel(provider), returnedAt && format.moment(returnedAt)];
+  const facts = [
+    money(amountUzs),
+    words.channel(provider),
+    returnedAt && format.moment(returnedAt),
+  ];
   return (
     <Banner
       testID="refund"

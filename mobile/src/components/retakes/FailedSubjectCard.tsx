@@ -27,7 +27,11 @@ export function FailedSubjectCard({ subject, feeUzs }: FailedSubjectCardProps) {
           onClose={() => setApplying(false)}
         />
       ) : (
-        <Button testID="retake-apply" label={t('retakes.apply')} onPress={() => setApplying(true)} />
+        <Button
+          testID="retake-apply"
+          label={t('retakes.apply')}
+          onPress={() => setApplying(true)}
+        />
       )}
     </Card>
   );

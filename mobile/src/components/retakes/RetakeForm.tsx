@@ -40,7 +40,9 @@ export function RetakeForm({ subjectId, feeUzs, onClose }: RetakeFormProps) {
         value={note}
         onChangeText={(text) => change(() => text)}
       />
-      {feeUzs ? <AppText size="small">{t('retakes.fee', { amount: money(feeUzs) })}</AppText> : null}
+      {feeUzs ? (
+        <AppText size="small">{t('retakes.fee', { amount: money(feeUzs) })}</AppText>
+      ) : null}
       <ErrorBanner code={sending.errorCode} />
       <Button
         testID="retake-send"
