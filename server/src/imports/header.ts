@@ -62,7 +62,7 @@ function whyNoHeader(rows: readonly Cell[][], missing: string[]): string {
       .filter((word) => WEEKDAY.test(word)),
   );
   const lack = `the header has no column for ${missing.join(', ')}`;
-  return missing.length > 1 && weekdays.size >= WEEKDAYS_OF_A_GRID
+  return missing.includes('subject') && weekdays.size >= WEEKDAYS_OF_A_GRID
     ? `the sheet is a grid of weekdays, and ${lack}; list one lesson on each row instead`
     : lack;
 }

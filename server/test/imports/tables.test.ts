@@ -1,9 +1,12 @@
+import { constants, deflateRawSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { nameKey } from '../../src/imports/names';
 import { firstProblem, read } from './reading';
 
+const DEFLATE = 8;
+const METHOD_OFFSET = 8;
 const HEADER = 'date,start,end,subject,room';
 const LESSON = { date: '2027-02-09', start: '08:30', end: '09:50', subject: 'Fizika', room: '408' };
 const withDate = (...dates) =>
@@ -130,8 +133,18 @@ describe('a file that cannot be read for certain is refused with its cause', () 
   });
 
   test('a workbook that unpacks huge', async () => {
-    const bomb = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(301 * 2 ** 20) }, { level: 1 });
+    // One deflated megabyte, repeated, under a header that claims a small size.
+    const megabyte = deflateRawSync(Buffer.alloc(2 ** 20), { finishFlush: constants.Z_FULL_FLUSH });
+    const data = Buffer.concat([...Array(301).fill(megabyte), deflateRawSync('')]);
+    const bomb = Buffer.from(zipSync({ 'xl/sharedStrings.xml': data }, { level: 0 }));
+    bomb.writeUInt16LE(DEFLATE, METHOD_OFFSET);
     expect((await firstProblem(bomb)).cause).toBe('the workbook unpacks to over 300 MB');
+  });
+
+  test('a workbook with a value in its far corner', async () => {
+    const sheet = Buffer.from('<sheetData><row><c r="XFD1048576"><v>1</v></c></row></sheetData>');
+    const { cause } = await firstProblem(zipSync({ 'xl/worksheets/sheet1.xml': sheet }));
+    expect(cause).toMatch(/reach column XFD and row 1048576/);
   });
 
   test('too many rows', async () => {
