@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
-import { subjectsOfStudent } from '../academics';
 import { found, PortalError } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
+import { ownSubjects } from './ownSubjects';
 import { pathsOf } from './path';
 import { topicFiles, topics } from './tables';
 
@@ -20,9 +20,6 @@ const queriesOf = perPortal(({ db }) => ({
     .where(eq(topicFiles.url, sql.placeholder('url')))
     .prepare('topics_with_file'),
 }));
-
-export const ownSubjects = ({ db, clock }: Portal, studentId: string) =>
-  subjectsOfStudent(db, studentId, clock.iso());
 
 /** The subject with the student's path through it, or a 404 unless it is the student's. */
 export async function ownPath(portal: Portal, studentId: string, subjectId: string) {

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { studentsOfSubject, subjectById } from '../academics';
+import { eq, sql } from 'drizzle-orm';
+import { studentsOfSubject, subjectById, type Subject } from '../academics';
 import { tellStudents } from '../live';
 import { newId } from '../platform/database/columns';
 import { takeTurn, writeRows } from '../platform/database/queries';
@@ -102,4 +102,13 @@ export async function removeTopic(portal: Portal, tx: Tx, id: string): Promise<v
   const { subjectId } = await topicById(tx, id);
   await editPath(portal, tx, subjectId, (path) => path.filter((topic) => topic.id !== id));
   await tx.delete(topics).where(eq(topics.id, id));
+}
+
+/** When two subjects become one, the path of the one that goes follows the other's. */
+export async function joinPaths(tx: Tx, { from, into }: Record<'from' | 'into', Subject>) {
+  const last = (await topicsOfSubject(tx, into.id)).at(-1)?.order ?? 0;
+  await tx
+    .update(topics)
+    .set({ order: sql`${topics.order} + ${last}` })
+    .where(eq(topics.subjectId, from.id));
 }

@@ -3,6 +3,7 @@ import type { StudySubject, Topic } from '@portal/contract/study';
 import type { Subject } from '../academics';
 import { groupBy } from '../platform/groupBy';
 import { perPortal, type Portal } from '../platform/portal';
+import { listParameter } from './ownSubjects';
 import { materialProgress, materials, topicPasses, topics, topicTests } from './tables';
 
 const topicsQueryOf = perPortal(({ db }) => {
@@ -28,7 +29,7 @@ const topicsQueryOf = perPortal(({ db }) => {
     })
     .from(topics)
     .leftJoin(topicTests, eq(topicTests.topicId, topics.id))
-    .where(sql`${topics.subjectId} = any(${sql.placeholder('subjectIds')}::text[])`)
+    .where(sql`${topics.subjectId} = any(${listParameter('subjectIds')})`)
     .orderBy(topics.order, topics.id)
     .prepare('topics_of_student');
 });

@@ -1,16 +1,15 @@
 import type { SubjectList } from '@portal/contract/study';
-import { semesterFinder, type Subject } from '../academics';
+import type { Subject } from '../academics';
 import type { Portal } from '../platform/portal';
-import { ownSubjects } from './access';
+import { ownSubjects, semesterOfGroup } from './ownSubjects';
 import { pathsOf, withMastery } from './path';
 
 /** The semester under way or, if it has no subjects yet, the last one that has. */
-async function currentSemester({ db, clock }: Portal, own: readonly Subject[], all: number[]) {
+async function currentSemester(portal: Portal, own: readonly Subject[], all: number[]) {
   if (all.length < 2) return all[0] ?? 1;
   const groupIds = [...new Set(own.map(({ groupId }) => groupId))];
-  const semesterOf = await semesterFinder(db, groupIds);
   // A retake puts the student with a younger group as well.
-  const current = Math.max(...groupIds.map((id) => semesterOf(id, clock.today())));
+  const current = Math.max(...(await Promise.all(groupIds.map((id) => semesterOfGroup(portal, id)))));
   return all.findLast((semester) => semester <= current) ?? Math.min(...all);
 }
 
