@@ -13,6 +13,9 @@
   --color-sheet-card: rgba(99, 24, 39, 0.72);
   --color-sheet-row: rgba(45, 10, 16, 0.65);
   --color-sheet-line: rgba(255, 255, 255, 0.1);
+  --color-sepia: #f4ecd8;
+  --color-sepia-surface: #fbf6e9;
+  --color-sepia-line: #dfd1b0;
 
   --radius-sheet: 20px;
   --radius-card: 18px;
