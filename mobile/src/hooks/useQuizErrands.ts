@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
+import { handleProgressItems } from '@/services/progressOutbox';
 import { handleTestItems } from '@/services/testOutbox';
 
-/** Answers left in the outbox are sent whichever screen is open. */
+/** Answers and saved places left in the outbox are sent whichever screen is open. */
 export function useQuizErrands(): void {
   useEffect(handleTestItems, []);
+  useEffect(handleProgressItems, []);
 }

@@ -1,3 +1,40 @@
 import { defineStrings } from './defineStrings';
 
-export const grades = defineStrings({ en: {}, ru: {}, uz: {} });
+export const grades = defineStrings({
+  en: {
+    title: 'Grades',
+    semesterGpa: 'Semester GPA',
+    overallGpa: 'Overall GPA',
+    score: 'Score: {{score}}',
+    credits: 'Credits: {{credits}}',
+    grade: 'Grade: {{letter}}',
+    failed: 'Failed',
+    retakes: 'Go to retakes',
+    empty: 'No grades yet',
+    emptyHint: 'You will get a notification when one is entered.',
+  },
+  ru: {
+    title: 'Оценки',
+    semesterGpa: 'GPA за семестр',
+    overallGpa: 'Общий GPA',
+    score: 'Балл: {{score}}',
+    credits: 'Кредиты: {{credits}}',
+    grade: 'Оценка: {{letter}}',
+    failed: 'Не сдано',
+    retakes: 'Перейти к пересдачам',
+    empty: 'Оценок пока нет',
+    emptyHint: 'Когда появится оценка, придёт уведомление.',
+  },
+  uz: {
+    title: 'Baholar',
+    semesterGpa: 'Semestr GPA',
+    overallGpa: 'Umumiy GPA',
+    score: 'Ball: {{score}}',
+    credits: 'Kredit: {{credits}}',
+    grade: 'Baho: {{letter}}',
+    failed: 'Oʻzlashtirilmagan',
+    retakes: 'Qayta topshirishga oʻtish',
+    empty: 'Hozircha baholar yoʻq',
+    emptyHint: 'Baho qoʻyilganda sizga bildirishnoma keladi.',
+  },
+});

@@ -19,7 +19,8 @@ const MAX_CACHED_GROUPS = 10_000;
  * A list as one parameter whose length the planner cannot see. Seeing it, PostgreSQL would plan a
  * prepared statement anew on every call.
  */
-export const listParameter = (name: string) => sql`(select ${sql.placeholder(name)}::text[])::text[]`;
+export const listParameter = (name: string) =>
+  sql`(select ${sql.placeholder(name)}::text[])::text[]`;
 
 // Every study request starts from the student's subjects, so they cost one prepared statement.
 const sourcesOf = perPortal(({ db, signals }) => {

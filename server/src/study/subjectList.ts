@@ -9,7 +9,9 @@ async function currentSemester(portal: Portal, own: readonly Subject[], all: num
   if (all.length < 2) return all[0] ?? 1;
   const groupIds = [...new Set(own.map(({ groupId }) => groupId))];
   // A retake puts the student with a younger group as well.
-  const current = Math.max(...(await Promise.all(groupIds.map((id) => semesterOfGroup(portal, id)))));
+  const current = Math.max(
+    ...(await Promise.all(groupIds.map((id) => semesterOfGroup(portal, id)))),
+  );
   return all.findLast((semester) => semester <= current) ?? Math.min(...all);
 }
 

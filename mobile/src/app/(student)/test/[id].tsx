@@ -1,0 +1,1 @@
+export { TopicTestScreen as default } from '@/screens/TopicTestScreen';

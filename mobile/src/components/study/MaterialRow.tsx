@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { Material } from '@portal/contract/study';
+import { SECOND } from '@portal/contract/time';
+import { useFormat } from '@/hooks/useFormat';
+import { useProgress } from '@/hooks/useProgress';
+import { ListRow } from '../ListRow';
+import { StatusBadge } from '../StatusBadge';
+import { useProgressText } from './MaterialFrame';
+
+const ICONS = {
+  lecture: 'book-outline',
+  pdf: 'document-outline',
+  video: 'videocam-outline',
+  youtube: 'logo-youtube',
+  audio: 'headset-outline',
+} as const;
+
+export function MaterialRow({ material }: Readonly<{ material: Material }>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, kind, title, durationSec } = material;
+  const progress = useProgress(material);
+  const label = useProgressText(progress);
+  const length = durationSec && format.duration(durationSec * SECOND);
+  return (
+    <ListRow
+      testID={`material-${kind}-${id}`}
+      icon={ICONS[kind]}
+      title={title}
+      detail={[t(`study.kind.${kind}`), length].filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/material/${id}`)}
+    >
+      {label && (
+        <StatusBadge
+          label={label}
+          icon={progress.finished ? 'checkmark-circle' : 'bookmark'}
+          tone={progress.finished ? 'good' : 'info'}
+        />
+      )}
+    </ListRow>
+  );
+}
