@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { addDays, DAY, startOfDay } from '@portal/contract/time';
 import { PreparedJson } from '../platform/http/preparedJson';
@@ -39,7 +40,8 @@ export function replyCache({ db, clock }: Portal) {
     }
     const known = stretches.get(key);
     if (known) return known;
-    const reply = new PreparedJson(jsonWithLessons(entriesOf(sources, from, to)));
+    const json = jsonWithLessons(entriesOf(sources, from, to));
+    const reply = new PreparedJson(json, constants.Z_BEST_SPEED);
     stretches.set(key, reply);
     return reply;
   }
@@ -54,7 +56,8 @@ export function replyCache({ db, clock }: Portal) {
         startOfDay(addDays(days.to, 1), clock.utcOffset),
       );
       const holidays = await holidaysIn(db, days);
-      return new PreparedJson(jsonWithLessons(entries, { ...days, holidays })).shrink();
+      const json = jsonWithLessons(entries, { ...days, holidays });
+      return new PreparedJson(json, constants.Z_BEST_COMPRESSION).shrink();
     };
     return semesters.peek(key) ?? semesters.get(key, load);
   }

@@ -11,7 +11,10 @@ export class PreparedJson {
   private readonly etag: string;
   private compressed?: Buffer;
 
-  constructor(json: string | Buffer) {
+  constructor(
+    json: string | Buffer,
+    private readonly gzipLevel?: number,
+  ) {
     this.body = typeof json === 'string' ? Buffer.from(json) : json;
     this.etag = `W/"${hash('sha1', this.body, 'base64url')}"`;
   }
@@ -24,8 +27,7 @@ export class PreparedJson {
   /** Keeps only the compressed form, for a large reply that is cached. */
   shrink(): this {
     if (!this.body || this.body.length < COMPRESS_FROM_BYTES) return this;
-    // Copied, as zlib's result is a view of a larger block.
-    this.compressed = Buffer.from(gzipSync(this.body));
+    this.compress();
     this.body = undefined;
     return this;
   }
@@ -44,7 +46,13 @@ export class PreparedJson {
       return this.body ?? gunzipSync(this.compressed as Buffer);
     }
     reply.header('content-encoding', 'gzip');
-    return (this.compressed ??= Buffer.from(gzipSync(this.body as Buffer)));
+    return this.compress();
+  }
+
+  private compress(): Buffer {
+    // Copied, as zlib's result is a view of a larger block.
+    this.compressed ??= Buffer.from(gzipSync(this.body as Buffer, { level: this.gzipLevel }));
+    return this.compressed;
   }
 
   send(request: FastifyRequest, reply: FastifyReply): void {
