@@ -35,8 +35,10 @@ export {
   subjectSpeller,
 } from './subjects';
 export {
+  enrolments,
   groupReference,
   groups,
+  semesters,
   studentReference,
   students,
   subjectReference,
