@@ -1,0 +1,122 @@
+import { and, eq } from 'drizzle-orm';
+import type { Attendance, Excuse } from '@portal/contract/attendance';
+import { dayOf } from '@portal/contract/time';
+import { attends, subjectById } from '../academics';
+import { isAnyOf } from '../platform/database/queries';
+import type { Portal } from '../platform/portal';
+import { lessonsOfStudent } from '../timetable';
+import { selectMarkedLessons, statementsOf } from './queries';
+import { isCounted, rulesOf } from './rules';
+import { subjectRowsOf, type Ledger, type SubjectLesson } from './subjectRows';
+import { marks } from './tables';
+import { totalAttendance } from './totals';
+
+/** The student's lessons, and the marked ones that an enrolment or a move has taken from them. */
+async function withMarkedLessons(
+  { db }: Portal,
+  studentId: string,
+  own: readonly SubjectLesson[],
+  markedIds: ReadonlySet<string>,
+): Promise<readonly SubjectLesson[]> {
+  const strayIds = new Set(markedIds);
+  for (const { lesson } of own) strayIds.delete(lesson.id);
+  if (strayIds.size === 0) return own;
+  const strays = await selectMarkedLessons(
+    db,
+    and(eq(marks.studentId, studentId), isAnyOf(marks.lessonId, [...strayIds])),
+  );
+  return [...own, ...strays].sort(
+    (a, b) => Date.parse(a.lesson.start) - Date.parse(b.lesson.start),
+  );
+}
+
+/** The ledger of every semester, and the student's place in their group. */
+async function loadLedger(portal: Portal, studentId: string) {
+  const statements = statementsOf(portal);
+  const given = { studentId, today: portal.clock.today() };
+  const [own, [marked], notPresent, excuses, enrolments, offered] = await Promise.all([
+    lessonsOfStudent(portal, studentId),
+    statements.markedIds.execute(given),
+    statements.notPresent.execute(given),
+    statements.excuses.execute(given),
+    statements.enrolments.execute(given),
+    statements.offeredSubjects.execute(given),
+  ]);
+  const markedIds = new Set(marked?.ids?.split(' '));
+  const details = new Map(notPresent.map((mark) => [mark.lessonId, mark]));
+  const lessons = await withMarkedLessons(portal, studentId, own, markedIds);
+  const at = portal.clock.iso();
+  const ledger: Ledger = {
+    lessons: lessons.filter(({ lesson }) => isCounted(lesson)),
+    taken: offered.filter((subject) => attends(enrolments, { subject, subgroup: null, at })),
+    markOf: (id) => details.get(id) ?? (markedIds.has(id) ? 'present' : undefined),
+    excuses,
+  };
+  return { ledger, membership: enrolments.find(({ subject, endsAt }) => !subject && !endsAt) };
+}
+type Loaded = Awaited<ReturnType<typeof loadLedger>>;
+
+/** The latest that has begun in the student's group, by its dates or by its lessons. */
+function currentSemester({ ledger, membership }: Loaded, now: string): number {
+  const inGroup = ledger.lessons.filter(({ subject }) => subject.groupId === membership?.groupId);
+  const begun = inGroup.reduce(
+    (latest, { lesson, subject }) =>
+      lesson.start <= now ? Math.max(latest, subject.semester) : latest,
+    membership?.begunSemester ?? 0,
+  );
+  const firstTaken = ledger.taken.map(({ semester }) => semester).sort((a, b) => a - b)[0];
+  return begun || (inGroup[0]?.subject.semester ?? membership?.ownSemester ?? firstTaken ?? 1);
+}
+
+/** Those of the semester's days. The current semester also has all that wait or were sent in it. */
+function excusesOfSemester({ clock }: Portal, ledger: Ledger, isCurrent: boolean): Excuse[] {
+  const first = ledger.lessons[0]?.lesson.start;
+  const last = ledger.lessons.at(-1)?.lesson.start;
+  if (!first || !last) return isCurrent ? [...ledger.excuses] : [];
+  const [from, to] = [first, last].map((start) => dayOf(Date.parse(start), clock.utcOffset));
+  return ledger.excuses.filter(
+    (excuse) =>
+      (excuse.to >= (from as string) && excuse.from <= (to as string)) ||
+      (isCurrent && (excuse.state === 'waiting' || excuse.createdAt >= first)),
+  );
+}
+
+/** A student's whole semester: the current one, unless another is named. */
+export async function attendanceOf(
+  portal: Portal,
+  studentId: string,
+  chosen?: number,
+): Promise<Attendance> {
+  const loaded = await loadLedger(portal, studentId);
+  const { lessons, taken } = loaded.ledger;
+  const now = portal.clock.iso();
+  const current = currentSemester(loaded, now);
+  const semester = chosen ?? current;
+  const ledger = {
+    ...loaded.ledger,
+    lessons: lessons.filter(({ subject }) => subject.semester === semester),
+    taken: taken.filter((subject) => subject.semester === semester),
+  };
+  const latestMarked = ledger.lessons.findLast(
+    ({ lesson }) => lesson.start <= now && ledger.markOf(lesson.id),
+  );
+  const semesters = new Set(lessons.map(({ subject }) => subject.semester)).add(current);
+  return {
+    semester,
+    semesters: [...semesters].sort((a, b) => a - b),
+    markedUpTo: latestMarked
+      ? dayOf(Date.parse(latestMarked.lesson.start), portal.clock.utcOffset)
+      : null,
+    ...totalAttendance(subjectRowsOf(portal, ledger), rulesOf(portal)),
+    excuses: excusesOfSemester(portal, ledger, semester === current),
+  };
+}
+
+/** Whether unexcused hours bar the student from the subject's final. Not for use in a transaction. */
+export async function isBarred(portal: Portal, studentId: string, subjectId: string) {
+  const { semester } = await subjectById(portal.db, subjectId);
+  const { subjects } = await attendanceOf(portal, studentId, semester);
+  return subjects.some(
+    (each) => each.barred && [each.subjectId, ...each.formerSubjectIds].includes(subjectId),
+  );
+}

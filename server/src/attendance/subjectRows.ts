@@ -1,0 +1,106 @@
+import {
+  excuseCovers,
+  type AttendanceRecord,
+  type Excuse,
+  type HeldLesson,
+} from '@portal/contract/attendance';
+import { dayOf } from '@portal/contract/time';
+import type { Lesson } from '@portal/contract/timetable';
+import type { Subject } from '../academics';
+import { groupBy } from '../platform/groupBy';
+import type { Portal } from '../platform/portal';
+import { hoursOf, rulesOf } from './rules';
+import type { Mark } from './tables';
+import type { SubjectRows } from './totals';
+
+const USUAL_LESSON_HOURS = 2;
+const EXCUSE_PRECEDENCE = ['accepted', 'waiting', 'rejected'] as const;
+
+export interface SubjectLesson {
+  lesson: Pick<Lesson, 'id' | 'start' | 'end' | 'type' | 'status'>;
+  subject: Subject;
+}
+
+/** What is known of one student in one semester. */
+export interface Ledger {
+  /** The counted lessons, by start. */
+  lessons: readonly SubjectLesson[];
+  /** The subjects that the student takes now, with or without lessons. */
+  taken: readonly Subject[];
+  /** A plain "present" needs no more than that word. */
+  markOf(lessonId: string): Mark | 'present' | undefined;
+  /** Newest first. */
+  excuses: readonly Excuse[];
+}
+
+/** A lesson that was moved after it was marked stays covered by an excuse for its first day. */
+function excuseFor({ clock }: Portal, ledger: Ledger, lessonId: string, ...instants: string[]) {
+  if (ledger.excuses.length === 0) return undefined;
+  const days = instants.map((instant) => dayOf(Date.parse(instant), clock.utcOffset));
+  const covering = ledger.excuses.filter((excuse) =>
+    days.some((day) => excuseCovers(excuse, lessonId, day)),
+  );
+  return EXCUSE_PRECEDENCE.flatMap((state) => covering.filter((each) => each.state === state))[0];
+}
+
+function recordOf(portal: Portal, ledger: Ledger, held: HeldLesson, mark: Mark): AttendanceRecord {
+  const { status, reason } = mark;
+  const reasonCategory = mark.reasonCategory ?? undefined;
+  if (status !== 'absent') {
+    const minutesLate = mark.minutesLate ?? undefined;
+    return { ...held, status, excused: false, reason, reasonCategory, minutesLate };
+  }
+  const excuse = excuseFor(portal, ledger, held.lessonId, held.start, mark.heldAt);
+  const accepted = excuse?.state === 'accepted' ? excuse : undefined;
+  return {
+    ...held,
+    hours: mark.hours ?? held.hours,
+    status,
+    excused: Boolean(accepted ?? mark.excusedBy),
+    reason: reason ?? (accepted?.text || null),
+    reasonCategory: reasonCategory ?? accepted?.category,
+    excuseId: excuse?.id,
+  };
+}
+
+function rowsOfSubject(portal: Portal, ledger: Ledger, lessons: readonly SubjectLesson[]) {
+  const rules = rulesOf(portal);
+  const now = portal.clock.iso();
+  const records: AttendanceRecord[] = [];
+  const unmarked: HeldLesson[] = [];
+  let longest = 0;
+  let longestAhead = 0;
+  for (const { lesson } of lessons) {
+    const { id: lessonId, start, type } = lesson;
+    const hours = hoursOf(lesson, rules);
+    const mark = ledger.markOf(lessonId);
+    longest = Math.max(longest, hours);
+    if (mark === 'present') {
+      records.push({ lessonId, start, type, hours, status: mark, excused: false, reason: null });
+    } else if (mark) {
+      records.push(recordOf(portal, ledger, { lessonId, start, type, hours }, mark));
+    } else if (lesson.end <= now) {
+      const excuseId = excuseFor(portal, ledger, lessonId, start)?.id;
+      unmarked.push({ lessonId, start, type, hours, excuseId });
+    } else {
+      longestAhead = Math.max(longestAhead, hours);
+    }
+  }
+  return { records, unmarked, lessonHours: longestAhead || longest || USUAL_LESSON_HOURS };
+}
+
+/** A subject is one across the groups in which the student has taken it, so hours carry over. */
+export function subjectRowsOf(portal: Portal, ledger: Ledger): SubjectRows[] {
+  const lessonsByKey = groupBy(ledger.lessons, ({ subject }) => subject.key);
+  const latestFirst = [...ledger.taken, ...ledger.lessons.map(({ subject }) => subject).reverse()];
+  return [...groupBy(latestFirst, ({ key }) => key)].map(([key, versions]) => {
+    const { id, name } = versions[0] as Subject;
+    return {
+      subjectId: id,
+      subjectName: name,
+      formerSubjectIds: [...new Set(versions.map((each) => each.id))].slice(1),
+      classroomHours: versions.find((each) => each.classroomHours)?.classroomHours ?? null,
+      ...rowsOfSubject(portal, ledger, lessonsByKey.get(key) ?? []),
+    };
+  });
+}
