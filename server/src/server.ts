@@ -28,6 +28,8 @@ export async function createServer(config: Config): Promise<Server> {
       officeKey,
     });
     await demo?.seedOnce(portal, app, officeKey);
+    // Seeding takes a few seconds, which must not count against `--now`.
+    if (config.startAt !== undefined) portal.clock.set(config.startAt);
     const close = async () => {
       // A kept-alive connection would otherwise linger after its last reply.
       const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
