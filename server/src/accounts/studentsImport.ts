@@ -32,7 +32,7 @@ export const studentsImport = defineImporter({
       },
     },
     password: { type: 'verbatim', optional: true, aliases: ['parol', 'пароль'] },
-    hemisId: { type: 'text', optional: true, aliases: [] },
+    hemisId: { type: 'identifier', optional: true, aliases: [] },
   },
 
   /** Only new students get a password: an import never overwrites one. */

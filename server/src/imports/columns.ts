@@ -1,7 +1,7 @@
 /** A table's columns as plain data, so that they can be sent to the reader's thread. */
 
 type ColumnType =
-  | { type: 'text' | 'verbatim' | 'day' | 'time' | 'boolean' }
+  | { type: 'text' | 'identifier' | 'verbatim' | 'day' | 'time' | 'boolean' }
   | { type: 'integer' | 'number'; min: number; max: number }
   | { type: 'choice'; choices: Record<string, readonly string[]> };
 
@@ -35,7 +35,7 @@ export const optional = <C extends Column>(column: C) => ({ ...column, optional:
 /** Columns that several tables share. */
 export const COLUMN = {
   studentNo: {
-    type: 'text',
+    type: 'identifier',
     aliases: [
       ...['student number', 'student id', 'login', 'talaba raqami', 'talaba id', 'talaba kodi'],
       ...['номер студента', 'id студента', 'студенческий билет', 'номер зачётки', 'логин'],
@@ -46,7 +46,7 @@ export const COLUMN = {
     aliases: ['group name', 'guruh', 'guruhi', 'guruh nomi', 'группа', 'гуруҳ'],
   },
   subgroup: {
-    type: 'text',
+    type: 'identifier',
     optional: true,
     aliases: ['kichik guruh', 'guruhcha', 'podguruh', 'подгруппа'],
   },

@@ -60,7 +60,7 @@ export const invoicesImport = defineImporter({
       aliases: ['due', 'muddat', 'muddati', 'toʻlov muddati', 'срок', 'срок оплаты', 'оплатить до'],
     },
     id: {
-      type: 'text',
+      type: 'identifier',
       optional: true,
       aliases: ['reference', 'invoice', 'invoice id', 'hisob raqami', 'номер счёта'],
     },

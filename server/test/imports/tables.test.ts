@@ -2,6 +2,7 @@ import { constants, deflateRawSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { COLUMN } from '../../src/imports/columns';
 import { nameKey } from '../../src/imports/names';
 import { firstProblem, read } from './reading';
 
@@ -75,6 +76,16 @@ describe('a file as an office saves it reads like a clean one', () => {
     expect(skipped).toEqual([{ cause: "sheet 1 lacks this table's columns" }]);
   });
 
+  test.each(['250001', '250001.0', '250 001', '250,001', '250,001.00', '250\u00A0001,00'])(
+    'the student number %s',
+    async (number) => {
+      const { rows } = await read(`login\n"${number}"`, {
+        columns: { studentNo: COLUMN.studentNo },
+      });
+      expect(rows).toEqual([{ row: 2, studentNo: '250001' }]);
+    },
+  );
+
   test('every apostrophe names the same thing', () => {
     const keys = [..."ʻʼ‘’'`"].map((mark) => nameKey(`O${mark}zbek tili`));
     expect(new Set(keys)).toEqual(new Set(["o'zbek tili"]));
@@ -102,6 +113,16 @@ describe('a file that cannot be read for certain is refused with its cause', () 
     expect(problem).toMatchObject({ row: 2, cause: expect.stringMatching(cause) });
     expect(problem.column).toBe(column);
   });
+
+  test.each(['250.001', 'NaN', '#N/A', '#ССЫЛКА!', '3.15221E+11'])(
+    'the student number %s',
+    async (number) => {
+      const problem = await firstProblem(`login\n${number}`, {
+        columns: { studentNo: COLUMN.studentNo },
+      });
+      expect(problem).toMatchObject({ row: 2, cause: expect.stringContaining(number) });
+    },
+  );
 
   const CYRILLIC_A = 0xc0 - 'А'.charCodeAt(0);
   const windows1251 = (text) =>

@@ -4,32 +4,16 @@ import { tidy, wordKey } from '../names';
 import { BadCell } from './badCell';
 import { dayOrderOf, readDay } from './days';
 import { readNumber } from './numbers';
+import { readIdentifier, readText, readVerbatim } from './texts';
 import { readTime } from './times';
 
 export { BadCell };
 export type Value = string | number | boolean;
 
-const MAX_TEXT_LENGTH = 500;
-const ROUNDED_BY_EXCEL = /^\d[.,]\d+E\+\d+$/i;
 const YES_OR_NO = {
   yes: ['y', 'true', '1', '+', 'ha', 'да', 'истина'],
   no: ['n', 'false', '0', '-', 'yoʻq', 'нет', 'ложь'],
 };
-
-function readText(cell: Cell, clean: (text: string) => string): string {
-  if (cell instanceof Date) {
-    throw new BadCell('was turned into a date by the spreadsheet; format the column as text');
-  }
-  const text = clean(String(cell));
-  if (text.includes('\uFFFD')) {
-    throw new BadCell('has unreadable letters; save the file as CSV UTF-8 or XLSX');
-  }
-  if (ROUNDED_BY_EXCEL.test(text)) {
-    throw new BadCell('lost its digits in the spreadsheet; format the column as text');
-  }
-  if (text.length > MAX_TEXT_LENGTH) throw new BadCell(`has over ${MAX_TEXT_LENGTH} characters`);
-  return text;
-}
 
 function choiceReader(choices: Record<string, readonly string[]>) {
   const keyOf = (word: string) => wordKey(word) || tidy(word);
@@ -39,7 +23,7 @@ function choiceReader(choices: Record<string, readonly string[]>) {
     ),
   );
   return (cell: Cell) => {
-    const choice = byWord.get(keyOf(readText(cell, tidy)));
+    const choice = byWord.get(keyOf(readText(cell)));
     if (!choice) throw new BadCell(`is not one of: ${Object.keys(choices).join(', ')}`);
     return choice;
   };
@@ -48,9 +32,11 @@ function choiceReader(choices: Record<string, readonly string[]>) {
 function readerOf(column: Column, allCells: () => (Cell | undefined)[]): (cell: Cell) => Value {
   switch (column.type) {
     case 'text':
-      return (cell) => readText(cell, tidy);
+      return readText;
+    case 'identifier':
+      return readIdentifier;
     case 'verbatim':
-      return (cell) => readText(cell, (text) => text.trim());
+      return readVerbatim;
     case 'time':
       return readTime;
     case 'integer':

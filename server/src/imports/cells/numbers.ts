@@ -4,7 +4,7 @@ import { BadCell } from './badCell';
 
 const UNIT = /(-| )?(semestr|семестр|й|so'm|сум|uzs|soat|ч|часов|h|min|мин|daqiqa|%)\.?$/;
 const GROUPED = /^\d{1,3}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,](\d+))?$/;
-const PLAIN = /^-?\d+([.,]\d+)?$/;
+const PLAIN = /^-?\d+([.,]\d+)?(e[+-]?\d+)?$/;
 
 /** Reads 1 500 000, 1,500,000.00 and 86,5. Only a whole number can take 1,500 for thousands. */
 function parse(cell: Cell, whole: boolean): number {

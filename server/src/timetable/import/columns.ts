@@ -129,7 +129,7 @@ export const timetableColumns = {
     choices: STATUSES,
   },
   id: {
-    type: 'text',
+    type: 'identifier',
     optional: true,
     aliases: ['lesson id', 'source id', 'uid', 'dars id', 'id занятия', 'идентификатор'],
   },
