@@ -3,7 +3,7 @@ import { defineStrings } from './defineStrings';
 export const payments = defineStrings({
   en: {
     amount: '{{amount}} UZS',
-    balance: 'To pay in all',
+    balance: 'Total due',
     nothingDue: 'Nothing to pay',
     nothingDueHint: 'You will be notified when the university issues an invoice.',
     receipts: 'Receipts',

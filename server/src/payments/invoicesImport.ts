@@ -23,6 +23,8 @@ const FROZEN: Partial<Record<InvoiceState, string>> = {
   void: 'the invoice is void; to bill again, give the row a new id',
 };
 
+const DOUBTFUL = 'differs from an invoice only in description; to bill it too, give it an id';
+
 const sameTerms = (bill: Bill, stored: InvoiceRecord) =>
   bill.kind === stored.kind &&
   bill.amountTiyin === stored.amountTiyin &&
@@ -103,7 +105,7 @@ export const invoicesImport = defineImporter({
         or(isAnyOf(invoices.studentId, studentIds), isAnyOf(invoices.referenceKey, referenceKeys)),
       )
       .for('update');
-    const matches = matchBills(bills, stored);
+    const { matches, doubtful } = matchBills(bills, stored);
     refuseOn(
       [...matches]
         .filter(([bill, invoice]) => bill.studentId !== invoice.studentId)
@@ -115,11 +117,13 @@ export const invoicesImport = defineImporter({
     const now = portal.clock.iso();
     const wanted = bills.flatMap((bill) => {
       const known = matches.get(bill);
-      if (known && !sameTerms(bill, known)) {
-        const cause = FROZEN[known.state];
-        if (cause) return (skippedRows.push({ row: bill.row, cause }), []);
-        withNewTerms.add(known.id);
+      const differs = known && !sameTerms(bill, known);
+      const cause = doubtful.has(bill) ? DOUBTFUL : differs && FROZEN[known.state];
+      if (cause) {
+        skippedRows.push({ row: bill.row, cause });
+        return [];
       }
+      if (differs) withNewTerms.add(known.id);
       return {
         id: known?.id ?? newId(),
         studentId: bill.studentId,

@@ -32,7 +32,9 @@ export function dropRepeats(listed: readonly Bill[]) {
 
 type Rule = (bill: Bill, invoice: InvoiceRecord) => boolean;
 
-const idsAllow: Rule = (bill, invoice) => !bill.referenceKey || !invoice.referenceKey;
+// A new id is how the office bills again what it has voided.
+const idsAllow: Rule = (bill, invoice) =>
+  !bill.referenceKey || (!invoice.referenceKey && invoice.state !== 'void');
 const sameAmount: Rule = (bill, invoice) => bill.amountTiyin === invoice.amountTiyin;
 const sameDescription: Rule = (bill, { description }) => bill.description === description;
 const descriptionsAllow: Rule = (bill, invoice) =>
@@ -43,7 +45,7 @@ const isCorrectable: Rule = (bill, invoice) =>
 /** Within one student, kind and due date, from the surest match to a corrected amount. */
 const PASSES: readonly Rule[][] = [
   [idsAllow, sameAmount, sameDescription],
-  [idsAllow, sameAmount],
+  [idsAllow, sameAmount, descriptionsAllow],
   [isCorrectable, descriptionsAllow],
 ];
 
@@ -57,15 +59,20 @@ export function matchBills(bills: readonly Bill[], stored: readonly InvoiceRecor
 
   const taken = new Set(matches.values());
   const bySlot = groupBy(stored, slotOf);
+  const unmatched = () => bills.filter((bill) => !matches.has(bill));
+  const find = (bill: Bill, rules: readonly Rule[]) =>
+    bySlot
+      .get(slotOf(bill))
+      ?.find((each) => !taken.has(each) && rules.every((rule) => rule(bill, each)));
   for (const rules of PASSES) {
-    for (const bill of bills.filter((each) => !matches.has(each))) {
-      const invoice = bySlot
-        .get(slotOf(bill))
-        ?.find((each) => !taken.has(each) && rules.every((rule) => rule(bill, each)));
+    for (const bill of unmatched()) {
+      const invoice = find(bill, rules);
       if (!invoice) continue;
       matches.set(bill, invoice);
       taken.add(invoice);
     }
   }
-  return matches;
+  // Only the description differs: it may be a second invoice, or the first one reworded.
+  const doubtful = unmatched().filter((bill) => !bill.referenceKey && find(bill, [sameAmount]));
+  return { matches, doubtful: new Set(doubtful) };
 }

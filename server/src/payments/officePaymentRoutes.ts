@@ -73,10 +73,12 @@ async function beginRefund(portal: Portal, tx: Tx, id: number, ask: z.infer<type
   const { note, alreadyReturned } = ask;
   if (payment.state === 'refunded') return payment;
   if (payment.state !== 'paid') throw conflict('not_paid', 'This attempt took no money.');
-  if (alreadyReturned || payment.provider === 'bank') return refund(portal, tx, attempt, { note });
+  if (payment.provider === 'bank') return refund(portal, tx, attempt, { note });
+  // Such a provider reports the refund itself, and checks our record against its own.
   if (!merchantOf(portal, payment.provider)?.reverse) {
     throw conflict('refund_in_cabinet', "Refund this payment in the provider's own cabinet.");
   }
+  if (alreadyReturned) return refund(portal, tx, attempt, { note });
   return changePayment(tx, payment, {
     note,
     review: payment.review ?? 'refund',

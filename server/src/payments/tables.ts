@@ -28,7 +28,7 @@ export const invoices = pgTable(
     /** The office's own id for it, and that id's `nameKey`. */
     reference: text(),
     referenceKey: text().unique(),
-    /** Raised by another feature, so no import may change it. */
+    /** Raised by another feature, so a row without an id never corrects it. */
     automatic: boolean().notNull().default(false),
     state: text().$type<InvoiceState>().notNull().default('unpaid'),
     provider: text().$type<Channel>(),

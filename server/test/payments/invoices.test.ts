@@ -189,6 +189,22 @@ describe('the invoices import', () => {
     });
   });
 
+  test('a row that differs only in description needs an id to be billed', async () => {
+    const { send, amounts } = await billedStudent();
+    await ok(send({ description: 'Algebra' }));
+    expect(await ok(send({ description: 'Fizika' }))).toMatchObject({ updated: 0, skipped: 1 });
+    expect((await ok(send({ description: 'Fizika', id: unique('K') }))).created).toBe(1);
+    expect(await amounts()).toHaveLength(2);
+  });
+
+  test('a void invoice is billed again only under a new id', async () => {
+    const { student, send } = await billedStudent();
+    await ok(send({}));
+    await ok(uni.office.post(`/office/invoices/${(await invoicesOf(student))[0].id}/void`));
+    expect((await ok(send({}))).created).toBe(0);
+    expect((await ok(send({ id: unique('K') }))).created).toBe(1);
+  });
+
   test('a file as a Russian spreadsheet saves it', async () => {
     const student = await uni.addStudent();
     const file = `Счета за весну\r\n\r\nНомер студента;Вид оплаты;Сумма;Срок оплаты\r\n${student.studentNo};Контракт;4 350 000,00;01.03.2027\r\n`;

@@ -420,7 +420,7 @@ describe('refunds by the office', () => {
     await attempt.create();
     expect((await refund()).body.code).toBe('not_paid');
     await attempt.perform();
-    expect((await refund()).body.code).toBe('refund_in_cabinet');
+    expect((await refund({ alreadyReturned: true })).body.code).toBe('refund_in_cabinet');
   });
 });
 
