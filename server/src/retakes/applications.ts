@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type Placeholder, type SQL } from 'drizzle-orm';
 import type { FailedSubject, Retake } from '@portal/contract/retakes';
 import { semesterFinder, studentById, students, subjects } from '../academics';
 import { gradesOfStudent } from '../grades';
@@ -44,11 +44,17 @@ async function currentSemester({ clock }: Portal, db: Db, studentId: string): Pr
   return (await semesterFinder(db, [groupId]))(groupId, clock.today());
 }
 
-/** A student's applications, newest first, and the subjects that they may still apply for. */
-export async function standingOf(portal: Portal, db: Db, studentId: string) {
-  const applications = await selectRetakes(db, eq(retakes.studentId, studentId)).orderBy(
-    desc(retakes.createdAt),
-  );
+/** Newest first. */
+export const applicationsOf = (db: Db, studentId: string | Placeholder) =>
+  selectRetakes(db, eq(retakes.studentId, studentId)).orderBy(desc(retakes.createdAt));
+
+/** A student's failed subjects: those open to apply for, and those that an application takes. */
+export async function standingOf(
+  portal: Portal,
+  db: Db,
+  studentId: string,
+  applications: readonly Application[],
+) {
   const failed = (await gradesOfStudent(db, studentId)).filter((grade) => grade.failed);
   const blocking = applications.filter((each) =>
     failed.some(({ subjectId }) => subjectId === each.subjectId),
@@ -66,7 +72,7 @@ export async function standingOf(portal: Portal, db: Db, studentId: string) {
       semester: subject.semester,
       score,
     }));
-  return { applications, eligible, taken };
+  return { eligible, taken };
 }
 
 /** A refund closes the way to the exam. */
@@ -82,7 +88,8 @@ export async function apply(
 ): Promise<Application> {
   const { studentId, subjectId } = wish;
   await takeTurn(tx, `retake ${studentId}`);
-  const { eligible, taken } = await standingOf(portal, tx, studentId);
+  const applications = await applicationsOf(tx, studentId);
+  const { eligible, taken } = await standingOf(portal, tx, studentId, applications);
   if (taken.includes(subjectId)) {
     throw conflict('already_applied', 'There is an application for this subject already.');
   }

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { idParamsSchema, idSchema } from '@portal/contract/common';
 import { toSoum, toTiyin } from '@portal/contract/money';
@@ -13,7 +13,14 @@ import { found } from '../platform/errors';
 import { once } from '../platform/http/once';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
-import { apply, retakeById, selectRetakes, showRetake, standingOf } from './applications';
+import {
+  applicationsOf,
+  apply,
+  retakeById,
+  selectRetakes,
+  showRetake,
+  standingOf,
+} from './applications';
 import { decide, decisionSchema, DEFAULT_DAYS_TO_PAY, feeUzsSchema } from './decisions';
 import { retakeFee, retakes } from './tables';
 
@@ -25,6 +32,7 @@ const feeSchema = z.object({
 });
 
 export function studentRoutes(student: Api, portal: Portal): void {
+  const listQuery = applicationsOf(portal.db, sql.placeholder('studentId')).prepare('retakes');
   const feeQuery = portal.db.select().from(retakeFee).prepare('retake_fee');
 
   student.get(
@@ -36,7 +44,8 @@ export function studentRoutes(student: Api, portal: Portal): void {
       },
     },
     async ({ studentId }) => {
-      const { applications, eligible } = await standingOf(portal, portal.db, studentId);
+      const applications = await listQuery.execute({ studentId });
+      const { eligible } = await standingOf(portal, portal.db, studentId, applications);
       const [fee] = await feeQuery.execute();
       const feeUzs = fee ? toSoum(fee.amountTiyin) : null;
       return { retakes: applications.map(showRetake), eligible, feeUzs };
