@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import type { Lesson } from '@portal/contract/timetable';
 import { placeOf } from '@/utils/timetable/wording';
 import { Changed } from './Changed';
@@ -18,7 +19,11 @@ export function Place({ lesson }: Readonly<{ lesson: Lesson }>) {
   }
   return (
     <>
-      <Changed before={previous?.room} after={shownRoom} />
+      {room && !previous?.room ? (
+        <Text className="font-strong">{room}</Text>
+      ) : (
+        <Changed before={previous?.room} after={shownRoom} />
+      )}
       {shownRoom && building ? ', ' : ''}
       {building}
     </>
