@@ -1,7 +1,7 @@
-import { useRef, useState } from 'react';
-import { answerSchema, type Answer, type Question, type Test } from '@portal/contract/quizzes';
+import { useState } from 'react';
+import { answerSchema, type Question, type Test } from '@portal/contract/quizzes';
 import { clock } from '@/services/clock';
-import { ANSWER_KIND, queueAnswer } from '@/services/testOutbox';
+import { acknowledgedAnswers, ANSWER_KIND, queueAnswer } from '@/services/testOutbox';
 import { codeOf } from '@/utils/failure';
 import { answerAfterTap, latestAnswers } from '@/utils/quizzes';
 import { useOutbox } from './useOutbox';
@@ -13,10 +13,7 @@ export function useTestAnswers(test: Test) {
   const items = useOutbox(ANSWER_KIND).filter(({ lane }) => lane === test.id);
   const waiting = items.map(({ body }) => answerSchema.parse(body));
   const [errorCode, setErrorCode] = useState<string>();
-  // A read that set out before an answer was saved may arrive after it, without that answer.
-  const acknowledged = useRef<Answer[]>([]);
-  acknowledged.current = [...latestAnswers([...acknowledged.current, ...test.answers]).values()];
-  const answers = latestAnswers([...acknowledged.current, ...waiting]);
+  const answers = latestAnswers([...test.answers, ...acknowledgedAnswers(test.id), ...waiting]);
   const choiceOf = (questionId: string) => answers.get(questionId)?.choice ?? [];
 
   return {

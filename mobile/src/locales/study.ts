@@ -170,7 +170,7 @@ export const study = defineStrings({
     semester: 'Semestr',
     mastery: 'Oʻzlashtirish',
     path: 'Oʻquv yoʻli',
-    topicsDone: 'Tugatilgan mavzular: {{doneCount}} / {{topicCount}}',
+    topicsDone: 'Tugatilgan mavzular: {{doneCount}}/{{topicCount}}',
     noSubjects: 'Hozircha fanlar yoʻq',
     noSubjectsHint: 'Dekanat dars jadvalini kiritgach, fanlar shu yerda chiqadi.',
     noTopics: 'Hozircha mavzular yoʻq',

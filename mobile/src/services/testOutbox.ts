@@ -12,6 +12,18 @@ import { request } from './session';
 export const ANSWER_KIND = 'answer';
 export const SUBMIT_KIND = 'test submission';
 
+const acknowledged = new Map<string, Answer[]>();
+
+/** Kept beside the copy: a read that set out before an answer was saved can arrive after it. */
+export const acknowledgedAnswers = (testId: string): Answer[] => acknowledged.get(testId) ?? [];
+
+function withAnswer(test: Test, answer: Answer): Test {
+  const known = [...test.answers, ...acknowledgedAnswers(test.id), answer];
+  const answers = [...latestAnswers(known).values()];
+  acknowledged.set(test.id, answers);
+  return { ...test, answers };
+}
+
 // A test's id names its lane, so that the submission follows the answers.
 export const queueAnswer = (testId: string, answer: Answer) =>
   enqueue({
@@ -56,9 +68,6 @@ function handleWith<Reply>(
 }
 
 export function handleTestItems(): void {
-  handleWith(ANSWER_KIND, answerSchema, (test, answer) => ({
-    ...test,
-    answers: [...latestAnswers([...test.answers, answer]).values()],
-  }));
+  handleWith(ANSWER_KIND, answerSchema, withAnswer);
   handleWith(SUBMIT_KIND, testSchema, (_test, finished) => finished);
 }

@@ -14,11 +14,13 @@ const SKIP_SECONDS = 10;
 
 export default function AudioPlayer(props: PlayerProps) {
   const { t } = useTranslation();
-  const player = useAudioPlayer(props.source);
+  const player = useAudioPlayer();
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
   const [position, length] = [Math.floor(currentTime || 0), Math.floor(duration || 0)];
-  const { onError } = props;
+  const { source, onError } = props;
 
+  // Loaded only now that its status is heard: a quick load or failure would otherwise be missed.
+  useEffect(() => player.replace(source), [player, source]);
   // An iPhone's silent switch would otherwise mute a lecture that the student chose to play.
   useEffect(() => void setAudioModeAsync({ playsInSilentMode: true }), []);
   useEffect(() => {

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Material } from '@portal/contract/study';
-import { SECOND } from '@portal/contract/time';
-import { useFormat } from '@/hooks/useFormat';
 import { useProgress } from '@/hooks/useProgress';
+import { countdown } from '@/utils/quizzes';
 import { ListRow } from '../ListRow';
 import { StatusBadge } from '../StatusBadge';
 import { useProgressText } from './MaterialFrame';
@@ -18,11 +17,10 @@ const ICONS = {
 
 export function MaterialRow({ material }: Readonly<{ material: Material }>) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { id, kind, title, durationSec } = material;
   const progress = useProgress(material);
   const label = useProgressText(progress);
-  const length = durationSec && format.duration(durationSec * SECOND);
+  const length = durationSec && countdown(durationSec);
   return (
     <ListRow
       testID={`material-${kind}-${id}`}
