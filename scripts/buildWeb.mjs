@@ -13,6 +13,7 @@ const SOURCE_FILES = [
   'package-lock.json',
   'mobile/index.ts',
   'mobile/app.config.ts',
+  'mobile/babel.config.js',
   'mobile/metro.config.js',
 ];
 

@@ -6,6 +6,7 @@ import BottomSheet, {
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '@/constants/layout';
@@ -55,26 +56,28 @@ export function Sheet({ label, onClose, testID, children }: SheetProps) {
 
   return (
     <Portal>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        snapPoints={SNAP_POINTS}
-        topInset={top}
-        style={{ marginHorizontal }}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        overDragResistanceFactor={0}
-        activeOffsetY={[-8, 8]}
-        onClose={onClose}
-        backdropComponent={Backdrop}
-        backgroundComponent={Ground}
-        handleComponent={Handle}
-      >
-        <View role="dialog" aria-modal aria-label={label} testID={testID} className="flex-1">
-          {children}
-        </View>
-      </BottomSheet>
+      <GestureHandlerRootView>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={SNAP_POINTS}
+          topInset={top}
+          style={{ marginHorizontal }}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          overDragResistanceFactor={0}
+          activeOffsetY={[-8, 8]}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
+        >
+          <View role="dialog" aria-modal aria-label={label} testID={testID} className="flex-1">
+            {children}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </Portal>
   );
 }

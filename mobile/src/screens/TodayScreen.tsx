@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { ClockHint, UniversityTime } from '@/components/timetable/ClockHint';
-import { TimetableSheet } from '@/components/timetable/sheet/TimetableSheet';
 import { TodayAgenda } from '@/components/timetable/TodayAgenda';
 import { useFormat } from '@/hooks/useFormat';
+import { useLoadedLater } from '@/hooks/useLoadedLater';
 import { useToday } from '@/hooks/useNow';
 import { useSchedule } from '@/hooks/useSchedule';
 import { showDay, useTimetableSheet } from '@/hooks/useTimetableSheet';
 import { clock } from '@/services/clock';
 import { agendaAt } from '@/utils/timetable/agenda';
 import { dayWorthOpening } from '@/utils/timetable/weeks';
+
+// The sheet brings the gesture and animation libraries, a fifth of the app's code.
+const loadSheet = () => import('@/components/timetable/sheet/TimetableSheet');
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -20,6 +23,7 @@ export function TodayScreen() {
   const { read, schedule } = useSchedule();
   const sheet = useTimetableSheet();
   const sheetOpen = useIsFocused() && Boolean(sheet.day ?? sheet.lessonId);
+  const TimetableSheet = useLoadedLater(loadSheet, sheetOpen)?.TimetableSheet;
   return (
     <Screen
       tab
@@ -40,7 +44,9 @@ export function TodayScreen() {
     >
       <ClockHint />
       {schedule && <TodayAgenda schedule={schedule} />}
-      {schedule && sheetOpen && <TimetableSheet read={read} schedule={schedule} {...sheet} />}
+      {schedule && sheetOpen && TimetableSheet && (
+        <TimetableSheet read={read} schedule={schedule} {...sheet} />
+      )}
     </Screen>
   );
 }

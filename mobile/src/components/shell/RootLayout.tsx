@@ -3,7 +3,6 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { useAppState } from '@/hooks/useAppState';
@@ -43,10 +42,8 @@ export function RootLayout() {
   useEffect(() => void booted.finally(() => setRestored(true)), []);
   if (!restored || !(fontsLoaded || fontError)) return null;
   return (
-    <GestureHandlerRootView>
-      <Provider store={store}>
-        <Routes />
-      </Provider>
-    </GestureHandlerRootView>
+    <Provider store={store}>
+      <Routes />
+    </Provider>
   );
 }
