@@ -20,6 +20,7 @@ import { replyWithError } from './errorReplies';
 import { forgetOldWrites } from './once';
 import { prepareJsonReads } from './preparedJson';
 import type { Api, Feature } from './types';
+import { refuseUnreadable } from './unreadable';
 import { serveWebApp } from './webApp';
 
 const MAX_JSON_BYTES = 1024 * 1024;
@@ -94,6 +95,7 @@ export async function createApp(portal: Portal, parts: AppParts): Promise<{ app:
     requestTimeout: REQUEST_TIMEOUT,
     trustProxy: portal.settings.trustProxy,
     return503OnClosing: false,
+    clientErrorHandler: refuseUnreadable(portal.clock),
     frameworkErrors: (error, request, reply) => void onError(error, request, stamp(reply)),
   });
   app.setValidatorCompiler(validatorCompiler);
