@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import type { StudySubject, Topic } from '@portal/contract/study';
 import type { Subject } from '../academics';
 import { groupBy } from '../platform/groupBy';
@@ -6,37 +6,51 @@ import { perPortal, type Portal } from '../platform/portal';
 import { listParameter } from './ownSubjects';
 import { materialProgress, materials, topicPasses, topics, topicTests } from './tables';
 
-const topicsQueryOf = perPortal(({ db }) => {
+const queriesOf = perPortal(({ db }) => {
   const studentId = sql.placeholder('studentId');
   const pass = db
     .select({ topicId: topicPasses.topicId })
     .from(topicPasses)
     .where(and(eq(topicPasses.studentId, studentId), eq(topicPasses.topicId, topics.id)));
-  const unfinished = db
-    .select({ id: materials.id })
-    .from(materials)
-    .leftJoin(
-      materialProgress,
+  const finished = db
+    .select({ finished: materialProgress.finished })
+    .from(materialProgress)
+    .where(
       and(eq(materialProgress.studentId, studentId), eq(materialProgress.materialId, materials.id)),
-    )
-    .where(and(eq(materials.topicId, topics.id), sql`${materialProgress.finished} is not true`));
-  return db
-    .select({
-      id: topics.id,
-      subjectId: topics.subjectId,
-      title: topics.title,
-      done: sql<boolean>`exists ${pass} or (${topicTests.topicId} is null and not exists ${unfinished})`,
-    })
-    .from(topics)
-    .leftJoin(topicTests, eq(topicTests.topicId, topics.id))
-    .where(sql`${topics.subjectId} = any(${listParameter('subjectIds')})`)
-    .orderBy(topics.order, topics.id)
-    .prepare('topics_of_student');
+    );
+  // An aggregate, since the planner may answer a NOT EXISTS by reading every material there is.
+  const allFinished = db
+    .select({ all: sql`bool_and(${finished} is true)` })
+    .from(materials)
+    .where(eq(materials.topicId, topics.id));
+  const done = sql<boolean>`exists ${pass} or (${topicTests.topicId} is null and ${allFinished})`;
+  const hasTest = eq(topicTests.topicId, topics.id);
+  const inSubjects = sql`${topics.subjectId} = any(${listParameter('subjectIds')})`;
+  return {
+    paths: db
+      .select({ id: topics.id, subjectId: topics.subjectId, title: topics.title, done })
+      .from(topics)
+      .leftJoin(topicTests, hasTest)
+      .where(inSubjects)
+      .orderBy(topics.order, topics.id)
+      .prepare('topics_of_student'),
+    counts: db
+      .select({
+        subjectId: topics.subjectId,
+        topicCount: count(),
+        doneCount: sql`count(*) filter (where ${done})`.mapWith(Number),
+      })
+      .from(topics)
+      .leftJoin(topicTests, hasTest)
+      .where(inSubjects)
+      .groupBy(topics.subjectId)
+      .prepare('topic_counts_of_student'),
+  };
 });
 
 /** The student's topics in these subjects, in order, by subject id. Each done one opens the next. */
 export async function pathsOf(portal: Portal, studentId: string, subjectIds: readonly string[]) {
-  const rows = await topicsQueryOf(portal).execute({ studentId, subjectIds });
+  const rows = await queriesOf(portal).paths.execute({ studentId, subjectIds });
   const paths = new Map<string, Topic[]>();
   for (const [subjectId, path] of groupBy(rows, (row) => row.subjectId)) {
     const stateAt = (index: number) => (index === 0 || path[index - 1]?.done ? 'open' : 'locked');
@@ -52,9 +66,16 @@ export async function pathsOf(portal: Portal, studentId: string, subjectIds: rea
   return paths;
 }
 
-export function withMastery(subject: Subject, path: readonly Topic[] = []): StudySubject {
-  const topicCount = path.length;
-  const doneCount = path.filter(({ state }) => state === 'done').length;
+export function withMastery(subject: Subject, topicCount = 0, doneCount = 0): StudySubject {
   const mastery = topicCount === 0 ? 0 : Math.round((doneCount * 100) / topicCount);
   return { ...subject, topicCount, doneCount, mastery };
+}
+
+export async function masteryOf(portal: Portal, studentId: string, subjects: readonly Subject[]) {
+  const subjectIds = subjects.map(({ id }) => id);
+  const counts = await queriesOf(portal).counts.execute({ studentId, subjectIds });
+  return subjects.map((subject) => {
+    const counted = counts.find(({ subjectId }) => subjectId === subject.id);
+    return withMastery(subject, counted?.topicCount, counted?.doneCount);
+  });
 }

@@ -16,8 +16,9 @@ import { ownPath, requireOpenTopic } from './access';
 import { materialsOfTopic, openMaterial, saveProgress } from './materials';
 import { withMastery } from './path';
 import { aboutRecord } from './schemas';
+import { standingIn } from './standing';
 import { subjectListOf } from './subjectList';
-import { standingIn, startTopicTest } from './topicTests';
+import { startTopicTest } from './topicTests';
 
 export function studentRoutes(student: Api, portal: Portal): void {
   student.get(
@@ -37,7 +38,8 @@ export function studentRoutes(student: Api, portal: Portal): void {
     { schema: aboutRecord("A subject's learning path", subjectPathSchema) },
     async ({ studentId, params }) => {
       const { subject, path } = await ownPath(portal, studentId, params.id);
-      return { ...withMastery(subject, path), topics: path };
+      const done = path.filter(({ state }) => state === 'done');
+      return { ...withMastery(subject, path.length, done.length), topics: path };
     },
   );
 

@@ -2,7 +2,7 @@ import type { SubjectList } from '@portal/contract/study';
 import type { Subject } from '../academics';
 import type { Portal } from '../platform/portal';
 import { ownSubjects, semesterOfGroup } from './ownSubjects';
-import { pathsOf, withMastery } from './path';
+import { masteryOf } from './path';
 
 /** The semester under way or, if it has no subjects yet, the last one that has. */
 async function currentSemester(portal: Portal, own: readonly Subject[], all: number[]) {
@@ -26,11 +26,5 @@ export async function subjectListOf(
   const listed = own
     .filter((subject) => subject.semester === semester)
     .sort((a, b) => (a.key < b.key ? -1 : 1));
-  const paths = await pathsOf(
-    portal,
-    studentId,
-    listed.map(({ id }) => id),
-  );
-  const subjects = listed.map((subject) => withMastery(subject, paths.get(subject.id)));
-  return { semester, semesters, subjects };
+  return { semester, semesters, subjects: await masteryOf(portal, studentId, listed) };
 }

@@ -1,10 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Test } from '@portal/contract/quizzes';
-import type { TopicTest } from '@portal/contract/study';
 import { SECOND, toIso } from '@portal/contract/time';
 import { tellStudents } from '../live';
 import { takeTurn } from '../platform/database/queries';
-import type { Db, Tx } from '../platform/database/types';
+import type { Tx } from '../platform/database/types';
 import { conflict, found, notFound } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import {
@@ -17,35 +16,13 @@ import {
   voidAttempt,
   type Attempt,
 } from '../quizzes';
-import { topicPasses, topics, topicTests, type TestRules } from './tables';
+import { standingIn } from './standing';
+import { topicPasses, topics, topicTests } from './tables';
 
 const OWNER_KIND = 'topic';
 
 const isRunning = ({ state }: Pick<Attempt, 'state'>) => state === 'inProgress';
 const turnOf = (studentId: string, topicId: string) => `topic test ${studentId} ${topicId}`;
-
-/** A topic's test and how the student stands with it; null if it has none. */
-export async function standingIn(
-  db: Db,
-  studentId: string,
-  topicId: string,
-): Promise<(TopicTest & TestRules) | null> {
-  // Attempts are read first: one that is graded in between then shows as running, never as failed.
-  const attempts = await attemptsOfOwners(db, [topicId], studentId);
-  const [test] = await db
-    .select({ rules: topicTests, passed: sql<boolean>`${topicPasses.topicId} is not null` })
-    .from(topicTests)
-    .leftJoin(
-      topicPasses,
-      and(eq(topicPasses.topicId, topicId), eq(topicPasses.studentId, studentId)),
-    )
-    .where(eq(topicTests.topicId, topicId));
-  if (!test) return null;
-  const { rules, passed } = test;
-  const used = attempts.filter(({ state }) => state !== 'voided').length;
-  const attemptsLeft = passed ? 0 : Math.max(0, rules.maxAttempts - used);
-  return { ...rules, passed, attempts, attemptsLeft };
-}
 
 /** Starts an attempt, or returns the one that is running, so that a second tap spends none. */
 export async function startTopicTest(

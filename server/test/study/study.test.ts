@@ -213,4 +213,15 @@ describe('the office', () => {
     }
     expect((await path()).topics).toEqual([]);
   });
+
+  test('merging two subjects puts one path after the other', async () => {
+    const topic = (title) => ({ title, test: quiz() });
+    const { student, subject, path } = await enrol(topic('A1'), topic('A2'));
+    const { Algebr } = await uni.addLessons(student.group, [
+      { date: '2027-02-10', subject: 'Algebr' },
+    ]);
+    await ok(office.post(`/office/subjects/${Algebr.id}/topics`, topic('B1')));
+    await ok(office.post(`/office/subjects/${Algebr.id}/merge`, { into: subject.id }));
+    expect((await path()).topics.map(({ title }) => title)).toEqual(['A1', 'A2', 'B1']);
+  });
 });
