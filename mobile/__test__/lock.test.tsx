@@ -168,6 +168,17 @@ test('three failures fall back to the password, which the server checks', async 
   expect(screen.getByText('Grades')).toBeVisible();
 });
 
+test('a student who chose the password can go back to the sensor, which works offline', async () => {
+  await openUnlocked();
+  await stayAway(120);
+  await fail('user_cancel');
+  fireEvent.press(screen.getByTestId('use-password-button'));
+  expect(screen.getByTestId('lock-password-input')).toBeVisible();
+  fireEvent.press(screen.getByTestId('unlock-button'));
+  await answer({ success: true });
+  expect(screen.getByText('Grades')).toBeVisible();
+});
+
 test('a sensor that the phone has locked out leads straight to the password', async () => {
   await openUnlocked();
   await stayAway(120);

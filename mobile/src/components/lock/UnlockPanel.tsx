@@ -19,12 +19,11 @@ function useSensor() {
   const recognise = useBiometrics();
   const [failures, setFailures] = useState(0);
   const spent = failures >= MAX_FAILURES;
-  const giveUp = useCallback(() => setFailures(MAX_FAILURES), []);
   const prompt = useCallback(async () => {
     const outcome = await recognise();
     if (outcome === 'failed') setFailures((count) => count + 1);
-    if (outcome === 'password') giveUp();
-  }, [recognise, giveUp]);
+    if (outcome === 'password') setFailures(MAX_FAILURES);
+  }, [recognise]);
 
   const promptedRound = useRef(0);
   useEffect(() => {
@@ -32,13 +31,15 @@ function useSensor() {
     promptedRound.current = round;
     void prompt();
   }, [active, spent, round, prompt]);
-  return { failed: failures > 0, spent, prompt, giveUp };
+  return { failed: failures > 0, spent, prompt };
 }
 
 export function UnlockPanel() {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const sensor = useSensor();
+  const [passwordChosen, setPasswordChosen] = useState(false);
+  const byPassword = passwordChosen || sensor.spent;
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     // Back leaves the app, and does not reach the screens underneath.
@@ -59,28 +60,28 @@ export function UnlockPanel() {
             <AppText size="title" tone="on-brand" role="heading">
               {t('lock.title')}
             </AppText>
-            {sensor.spent && <AppText tone="on-brand-muted">{t('lock.passwordLead')}</AppText>}
+            {byPassword && <AppText tone="on-brand-muted">{t('lock.passwordLead')}</AppText>}
           </Card>
-          {sensor.spent ? (
-            <UnlockByPassword />
-          ) : (
-            <>
-              {sensor.failed && (
-                <Banner tone="bad" icon="alert-circle" text={t('lock.notRecognised')} />
-              )}
-              <Button
-                testID="unlock-button"
-                icon="finger-print"
-                label={t('lock.unlock')}
-                onPress={sensor.prompt}
-              />
-              <Button
-                testID="use-password-button"
-                variant="text"
-                label={t('lock.usePassword')}
-                onPress={sensor.giveUp}
-              />
-            </>
+          {sensor.failed && !byPassword && (
+            <Banner tone="bad" icon="alert-circle" text={t('lock.notRecognised')} />
+          )}
+          {byPassword && <UnlockByPassword />}
+          {!sensor.spent && (
+            <Button
+              testID="unlock-button"
+              variant={byPassword ? 'text' : 'primary'}
+              icon="finger-print"
+              label={t('lock.useSensor')}
+              onPress={sensor.prompt}
+            />
+          )}
+          {!byPassword && (
+            <Button
+              testID="use-password-button"
+              variant="text"
+              label={t('lock.usePassword')}
+              onPress={() => setPasswordChosen(true)}
+            />
           )}
         </View>
       </ScrollView>

@@ -30,13 +30,14 @@ export function IdHolder({ card }: Readonly<{ card: IdCard }>) {
           accessible
           role="img"
           aria-label={t(card.photo ? 'studentId.photo' : 'studentId.noPhoto')}
-          style={PHOTO_SIZE}
-          className="items-center justify-center overflow-hidden rounded-row bg-brand-shade"
+          className="self-start overflow-hidden rounded-row border-2 border-on-brand bg-brand-shade"
         >
           {card.photo ? (
             <Image testID="id-photo" source={{ uri: card.photo }} style={PHOTO_SIZE} />
           ) : (
-            <Icon name="person" size={48} tone="on-brand-muted" />
+            <View style={PHOTO_SIZE} className="items-center justify-center">
+              <Icon name="person" size={48} tone="on-brand-muted" />
+            </View>
           )}
         </View>
         <View className="flex-1 justify-between gap-1">
