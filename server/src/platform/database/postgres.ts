@@ -7,6 +7,8 @@ import type { Database, Db, Listener } from './types';
 
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT = 10 * SECOND;
+// The system would wait two hours to notice that an idle LISTEN connection has silently died.
+const PROBE_AFTER = 2 * SECOND;
 const RECONNECT_AFTER = SECOND / 5;
 const MIGRATION_LOCK = 7_270_001;
 
@@ -50,7 +52,12 @@ async function keepListening(options: pg.ClientConfig, channel: string, listener
 }
 
 export async function openPostgres(connectionString: string, log: Log): Promise<Database> {
-  const options = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT, keepAlive: true };
+  const options = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER,
+  };
   const pool = new pg.Pool({ ...options, max: POOL_SIZE });
   const logLoss = (err: Error) => log.warn({ err }, 'a database connection was lost');
   pool.on('error', () => {});

@@ -17,6 +17,7 @@ import type { Portal } from '../portal';
 import { sameSecret } from '../secrets';
 import { bearerToken, unauthorized } from './bearer';
 import { replyWithError } from './errorReplies';
+import { refuseFormsInPlaceOfJson } from './multipart';
 import { forgetOldWrites } from './once';
 import { prepareJsonReads } from './preparedJson';
 import type { Api, Feature } from './types';
@@ -47,6 +48,7 @@ async function registerPlugins(app: Api) {
   });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
+  app.addHook('onRoute', refuseFormsInPlaceOfJson);
   await app.register(staticFiles, { serve: false, cacheControl: false, preCompressed: true });
 }
 

@@ -9,10 +9,10 @@ const CODE_BY_STATUS: Record<number, string> = {
   415: 'unsupported_type',
 };
 // PostgreSQL's classes for a lost connection, a shutdown, a deadlock and a lack of resources.
-const DATABASE_AWAY = /^(08|57|40|53|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
+const DATABASE_AWAY = /^(08|57|40|53|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
 const CONNECTION_LOST = /Connection terminated|not queryable|timeout exceeded/;
 
-function rootCause(error: Error): Error & { code?: unknown } {
+function rootCause(error: Error): Error & { code?: unknown; syscall?: unknown } {
   return error.cause instanceof Error ? rootCause(error.cause) : error;
 }
 
@@ -43,7 +43,11 @@ function toRefusal(error: FastifyError): PortalError {
   if (code === 'ENOSPC' || code === 'EDQUOT') {
     return new PortalError(507, 'storage_full', 'The server has no room for files. Try later.');
   }
-  if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(cause.message)) {
+  if (
+    DATABASE_AWAY.test(code) ||
+    cause.syscall === 'connect' ||
+    CONNECTION_LOST.test(cause.message)
+  ) {
     return new PortalError(503, 'unavailable', 'The database is unavailable. Try again shortly.');
   }
   return new PortalError(500, 'server_error', 'The server failed to handle this request.');

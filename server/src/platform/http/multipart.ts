@@ -1,5 +1,5 @@
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, onRouteHookHandler } from 'fastify';
 import { invalid, PortalError } from '../errors';
 
 const MEBIBYTE = 1024 * 1024;
@@ -38,3 +38,13 @@ export async function receiveFile<T>(
     throw error instanceof PortalError ? error : asRefusal(error);
   }
 }
+
+/** A form reaches a JSON route as no body at all, which one with only optional fields would obey. */
+export const refuseFormsInPlaceOfJson: onRouteHookHandler = (route) => {
+  if (!route.schema?.body || route.schema.consumes) return;
+  route.preValidation = [route.preValidation ?? []].flat().concat((request, _reply, done) => {
+    done(
+      request.isMultipart() ? new PortalError(415, 'unsupported_type', 'Send JSON.') : undefined,
+    );
+  });
+};
