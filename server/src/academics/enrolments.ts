@@ -1,19 +1,28 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
 import { groupBy } from '../platform/groupBy';
 import type { Enrolment } from './attends';
 import { enrolments, subjects } from './tables';
 
-async function enrolmentsByStudent(db: Db, where: SQL): Promise<Map<string, Enrolment[]>> {
+function selectEnrolments(db: Db, where: SQL) {
   const { studentId, groupId, subgroup, startsAt, endsAt } = enrolments;
   const subject = { id: subjects.id, key: subjects.key, semester: subjects.semester };
-  const rows = await db
+  return db
     .select({ studentId, groupId, subgroup, startsAt, endsAt, subject })
     .from(enrolments)
     .leftJoin(subjects, eq(subjects.id, enrolments.subjectId))
     .where(where);
-  return groupBy(rows, (row) => row.studentId);
+}
+
+const enrolmentsByStudent = async (db: Db, where: SQL): Promise<Map<string, Enrolment[]>> =>
+  groupBy(await selectEnrolments(db, where), (row) => row.studentId);
+
+/** For hot reads: returns the function that gives one student's enrolments, past and present. */
+export function enrolmentLoader(db: Db): (studentId: string) => Promise<Enrolment[]> {
+  const ofStudent = eq(enrolments.studentId, sql.placeholder('studentId'));
+  const query = selectEnrolments(db, ofStudent).prepare('enrolments_of_student');
+  return (studentId) => query.execute({ studentId });
 }
 
 /** Every enrolment, past and present, of each of these students, by student id. */

@@ -9,7 +9,7 @@ import { subjectsImport } from './subjectsImport';
 
 export { attends, isInForce, type Enrolment } from './attends';
 export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
-export { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
+export { enrolmentLoader, enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
 export { ensureGroups, ensureListedGroups, findGroups, subgroupName } from './groups';
 export { moveSubject } from './merge';
 export { saveRoster } from './roster';

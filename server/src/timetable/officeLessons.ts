@@ -1,6 +1,7 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { dayOf, HOUR, toIso } from '@portal/contract/time';
 import {
+  announceGroups,
   ensureSubjects,
   findGroups,
   groups,
@@ -99,7 +100,7 @@ export async function addLesson(portal: Portal, tx: Tx, given: NewLesson) {
     name,
     semester: semester ?? semesterOf(groupId, day),
   }));
-  const { subjectFor } = await ensureSubjects(tx, taught);
+  const { subjectFor, created } = await ensureSubjects(tx, taught);
   const isHoliday = await holidayFinder(portal, tx);
   const added = taught.map((subject) =>
     newLesson({
@@ -115,6 +116,7 @@ export async function addLesson(portal: Portal, tx: Tx, given: NewLesson) {
   const changes = new Changes(portal, tx);
   added.forEach((lesson) => changes.create(lesson));
   await changes.publish();
+  await announceGroups(portal, tx, created.map(({ groupId }) => groupId));
   return listThese(tx, added);
 }
 

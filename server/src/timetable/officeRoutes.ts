@@ -22,11 +22,11 @@ import {
   requireGroups,
 } from './officeLessons';
 import {
-  checkRange,
   lessonEditSchema,
   newLessonSchema,
   officeLessonsSchema,
   rangeSchema,
+  readRange,
   tidyNameSchema,
 } from './schemas';
 import { MAX_LESSON_LENGTH } from './studentLessons';
@@ -70,13 +70,13 @@ export function lessonRoutes(office: Api, portal: Portal): void {
         response,
       },
     },
-    async ({ query: { from, to, group, after } }) => {
+    async ({ query: { group, after, ...range } }) => {
       const { db } = portal;
-      checkRange(Date.parse(from), Date.parse(to));
+      const { from, to } = readRange(range);
       const where = and(
-        gt(lessons.start, toIso(Date.parse(from) - MAX_LESSON_LENGTH)),
-        gt(lessons.end, from),
-        lt(lessons.start, to),
+        gt(lessons.start, toIso(from - MAX_LESSON_LENGTH)),
+        gt(lessons.end, toIso(from)),
+        lt(lessons.start, toIso(to)),
         group ? isAnyOf(lessons.groupId, await requireGroups(db, [group])) : undefined,
         after ? await comesAfter(db, after) : undefined,
       );

@@ -8,13 +8,16 @@ import { invalid } from '../platform/errors';
 const MAX_RANGE_DAYS = 366;
 export const MAX_GROUPS_SHARING = 50;
 
-export const rangeSchema = z.object({ from: instantInputSchema, to: instantInputSchema });
+/** Its instants stay as they were written, which spares the busiest route their rewriting. */
+export const rangeSchema = z.object({ from: instantInputSchema.in, to: instantInputSchema.in });
 
-export function checkRange(from: number, to: number): void {
+export function readRange(range: z.infer<typeof rangeSchema>): { from: number; to: number } {
+  const [from, to] = [Date.parse(range.from), Date.parse(range.to)];
   if (to < from) throw invalid('"to" is before "from".');
   if (to - from > MAX_RANGE_DAYS * DAY) {
     throw invalid(`"from" and "to" are over ${MAX_RANGE_DAYS} days apart.`);
   }
+  return { from, to };
 }
 
 const textSchema = z.string().max(300).overwrite(tidy);

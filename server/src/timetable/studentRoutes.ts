@@ -4,7 +4,7 @@ import type { PreparedJson } from '../platform/http/preparedJson';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { replyCache } from './replies';
-import { checkRange, rangeSchema } from './schemas';
+import { rangeSchema, readRange } from './schemas';
 import { timetableCache, type Sources } from './timetableCache';
 
 export function studentRoutes(student: Api, portal: Portal): void {
@@ -33,9 +33,7 @@ export function studentRoutes(student: Api, portal: Portal): void {
       },
     },
     (request, reply) => {
-      const from = Date.parse(request.query.from);
-      const to = Date.parse(request.query.to);
-      checkRange(from, to);
+      const { from, to } = readRange(request.query);
       answer(request, reply, (sources) => replies.lessonsBetween(sources, from, to));
     },
   );

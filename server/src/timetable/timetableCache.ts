@@ -1,5 +1,5 @@
 import {
-  enrolmentsOfStudents,
+  enrolmentLoader,
   GROUPS_CHANGED,
   STUDENTS_CHANGED,
   type Enrolment,
@@ -48,6 +48,7 @@ export const timetableCache = perPortal(({ db, signals }) => {
     max: MAX_CACHED_LESSONS,
     sizeOf: ({ entries }) => entries.length + GROUP_OVERHEAD,
   });
+  const loadEnrolments = enrolmentLoader(db);
   const loadGroup = groupLoader(db);
   signals.on(STUDENTS_CHANGED, (studentIds) => memberships.drop(studentIds));
   signals.on(LESSONS_CHANGED, (groupIds) => timetables.drop(groupIds));
@@ -66,7 +67,7 @@ export const timetableCache = perPortal(({ db, signals }) => {
 
     async load(studentId: string): Promise<Sources> {
       const membership = await memberships.get(studentId, async () =>
-        membershipOf((await enrolmentsOfStudents(db, [studentId])).get(studentId) ?? []),
+        membershipOf(await loadEnrolments(studentId)),
       );
       const groups = await Promise.all(
         membership.groupIds.map((id) => timetables.get(id, () => loadGroup(id))),

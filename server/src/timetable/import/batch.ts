@@ -83,7 +83,7 @@ function update(
   subjectId: string,
 ) {
   const source = valuesOf(listed, lastImported(stored));
-  const identity = {
+  const wanted = {
     subjectId,
     subgroup: listed.subgroup === undefined ? stored.subgroup : listed.subgroup,
     sourceId: listed.sourceId ?? stored.sourceId,
@@ -91,16 +91,13 @@ function update(
     semesterInferred,
   };
   const isSameRow = stored.source !== null && sameValues(source, stored.source);
-  const fields = Object.keys(identity) as (keyof typeof identity)[];
-  if (isSameRow && fields.every((field) => identity[field] === stored[field])) return false;
-  const values = isSameRow
-    ? {}
-    : {
-        ...valuesOf(listed, stored),
-        ...statusOn(run.isHoliday(source.start), source.status),
-        source,
-      };
-  return run.changes.update(stored, revise(stored, { ...identity, ...values }));
+  const fields = Object.keys(wanted) as (keyof typeof wanted)[];
+  if (isSameRow && fields.every((field) => wanted[field] === stored[field])) return false;
+  if (!isSameRow) {
+    const status = statusOn(run.isHoliday(source.start), source.status);
+    Object.assign(wanted, valuesOf(listed, stored), status, { source });
+  }
+  return run.changes.update(stored, revise(stored, wanted));
 }
 
 /** Compares some groups' rows with their stored lessons, and notes the changes. */
@@ -124,19 +121,18 @@ export async function compareBatch(run: Run, plans: readonly GroupPlan[]): Promi
     }
     const source = valuesOf(listed);
     const novelty = noveltyOf(taught, listed.day);
-    const { status, cancelledByHoliday } = statusOn(run.isHoliday(source.start), source.status);
+    const status = statusOn(run.isHoliday(source.start), source.status);
     const lesson = newLesson({
-      ...source,
-      status,
-      cancelledByHoliday,
-      groupId: listed.groupId,
+      groupId: taught.groupId,
       subjectId,
       subgroup: listed.subgroup ?? null,
       sourceId: listed.sourceId,
       sourceKind: listed.sourceId && run.sourceKind,
       source,
       semesterInferred,
-      change: novelty === 'added' && status === 'scheduled' ? 'added' : null,
+      change: novelty === 'added' && status.status === 'scheduled' ? 'added' : null,
+      ...source,
+      ...status,
     });
     run.changes.create(lesson, { quietly: novelty === 'first' });
     counts.created++;

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { distinctNames, groups, semesterFinder, subjects } from '../../academics';
+import { announceGroups, distinctNames, groups, semesterFinder, subjects } from '../../academics';
 import { defineImporter } from '../../imports';
 import { Changes } from '../changes';
 import { holidayFinder } from '../holidays';
@@ -48,7 +48,7 @@ export const timetableImport = defineImporter({
       if (job.options.dryRun || run.missing.needsDecision) changes.discard();
       else await changes.write();
       // Plans made for empty tables would scan them whole for every row as they grow.
-      if (run.counts.created >= analyzeAt) {
+      if (run.counts.created >= analyzeAt && !job.options.dryRun) {
         await analyze();
         analyzeAt *= 8;
       }
@@ -61,6 +61,7 @@ export const timetableImport = defineImporter({
     if (!job.options.dryRun) {
       if (run.counts.created >= ANALYZE_FROM) await analyze();
       await changes.publish();
+      await announceGroups(portal, tx, run.newSubjects.map(({ groupId }) => groupId));
     }
     const newSubjects = distinctNames(run.newSubjects);
     return { ...run.counts, ...missing, newGroups, newSubjects, skippedRows };

@@ -9,7 +9,6 @@ import type { GroupPlan } from './plan';
 /** A lesson as the file lists it. */
 export interface Listed extends Occasion {
   row: Row;
-  groupId: string;
   sourceId: string | null;
   subjectKey: string;
   /** Undefined where the file has no such column. */
@@ -51,11 +50,10 @@ export function listLessons(
   plan.rows.forEach((row, index) => {
     const subjectKey = subjectKeyOf(row.subject);
     const subgroup = row.subgroup && subgroupName(row.subgroup);
-    const given = { row, groupId: plan.id, subjectKey, subgroup };
     let repeated: Listed | undefined;
     for (const { day, start, end, weekly } of plan.occasions[index] ?? []) {
       const sourceId = row.id ? (weekly ? `${row.id}@${weekly.monday}` : row.id) : null;
-      const listed = { ...given, day, start, end, weekly, sourceId };
+      const listed = { row, subjectKey, subgroup, day, start, end, weekly, sourceId };
       const key =
         sourceId ?? `${slotKey(subjectKey, subgroup, start)}\n${row.status === 'cancelled'}`;
       const first = firsts.get(key);
