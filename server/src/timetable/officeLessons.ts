@@ -116,7 +116,11 @@ export async function addLesson(portal: Portal, tx: Tx, given: NewLesson) {
   const changes = new Changes(portal, tx);
   added.forEach((lesson) => changes.create(lesson));
   await changes.publish();
-  await announceGroups(portal, tx, created.map(({ groupId }) => groupId));
+  await announceGroups(
+    portal,
+    tx,
+    created.map(({ groupId }) => groupId),
+  );
   return listThese(tx, added);
 }
 

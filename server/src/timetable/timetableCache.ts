@@ -1,9 +1,4 @@
-import {
-  enrolmentLoader,
-  GROUPS_CHANGED,
-  STUDENTS_CHANGED,
-  type Enrolment,
-} from '../academics';
+import { enrolmentLoader, GROUPS_CHANGED, STUDENTS_CHANGED, type Enrolment } from '../academics';
 import { KeyedCache } from '../platform/keyedCache';
 import { perPortal } from '../platform/portal';
 import { digest } from '../platform/secrets';

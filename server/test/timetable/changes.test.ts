@@ -26,15 +26,12 @@ describe('editing', () => {
     expect(await c.lessons()).toEqual(c.stored);
   });
 
-  test.each([
-    [{ end: at(10, '09:00') }, 400],
-    [{ end: at(12, '11:00') }, 400],
-    [{ rooom: '12' }, 400],
-    [{ status: 'gone' }, 400],
-    [{ start: '10:00' }, 400],
-  ])('%o is refused', async (change, status) => {
+  test('a bad or misspelt edit is refused', async () => {
     const c = await classWith([WEEK[0]]);
-    expect((await c.edit(c.stored[0], change)).status).toBe(status);
+    const times = [{ end: at(10, '09:00') }, { end: at(12, '11:00') }, { start: '10:00' }];
+    for (const change of [...times, { rooom: '12' }, { status: 'gone' }]) {
+      expect((await c.edit(c.stored[0], change)).status).toBe(400);
+    }
     expect(await c.lessons()).toEqual(c.stored);
   });
 

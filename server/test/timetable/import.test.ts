@@ -84,6 +84,14 @@ describe('matching', () => {
     expect(await ok(c.send(renumbered))).toMatchObject({ unchanged: 3 });
   });
 
+  test("ids that are only row numbers do not move last week's lessons to this one", async () => {
+    const c = await classOf(uni);
+    const week = (monday) =>
+      [0, 1, 2, 3, 4].map((day) => ({ id: day + 1, date: `${monday + day}.02.2027` }));
+    await ok(c.send(week(1)));
+    expect(await c.send(week(8))).toMatchObject({ status: 422, body: { row: 2, column: 'id' } });
+  });
+
   test('a cancelled lesson and its replacement share a slot', async () => {
     const c = await classOf(uni);
     await ok(c.send([WEEK[0]]));
@@ -285,6 +293,28 @@ describe('weekly rows and semesters', () => {
     const after = await c.lessons();
     expect(daysOf(after, 'Algebra')).toEqual(['02-01', '02-08', '02-17', '02-24']);
     expect(field(after, 'id')).toEqual(field(before, 'id'));
+  });
+
+  test('a new weekly table leaves the lessons that are over as they were held', async () => {
+    const c = await classOf(uni);
+    await c.setSemester(4, '2027-02-01', '2027-02-20');
+    await ok(c.send([{ weekday: 1 }, { weekday: 5, subject: 'Fizika' }]));
+    const rows = [{ weekday: 3 }, { weekday: 5, subject: 'Fizika', room: '1' }];
+    expect(await ok(c.send(rows, 'missing=cancel'))).toMatchObject({ cancelled: 1, skipped: 1 });
+    const shown = ({ start, room, status }) => `${start.slice(8, 10)} ${room} ${status}`;
+    expect((await c.lessons()).map(shown)).toEqual([
+      '01 408 scheduled',
+      '05 408 scheduled',
+      '08 408 scheduled',
+      '10 408 scheduled',
+      '12 1 scheduled',
+      '15 408 cancelled',
+      '17 408 scheduled',
+      '19 1 scheduled',
+    ]);
+    expect(await ok(c.send(rows))).toMatchObject({ created: 0, updated: 0, unchanged: 5 });
+    const wholly = 'from=2027-02-01&missing=cancel';
+    expect(await ok(c.send(rows, wholly))).toMatchObject({ created: 1, updated: 1, cancelled: 1 });
   });
 
   test('between semesters, weekly rows are for the coming one', async () => {

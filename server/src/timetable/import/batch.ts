@@ -7,6 +7,7 @@ import { groupBy } from '../../platform/groupBy';
 import type { Changes } from '../changes';
 import { newLesson, revise, sameValues, statusOn } from '../revisions';
 import type { StoredLesson } from '../tables';
+import { refuseRenumbering, spareThePast } from './history';
 import { listLessons, valuesOf, type Listed } from './listed';
 import { lastImported, matchLessons } from './match';
 import type { MissingLessons } from './missing';
@@ -37,6 +38,7 @@ interface Pairing {
 
 async function pairWithStored(run: Run, plans: readonly GroupPlan[]): Promise<Pairing[]> {
   const { tx } = run;
+  const now = run.job.portal.clock.iso();
   const groupIds = plans.map(({ id }) => id);
   const spell = await subjectSpeller(tx, groupIds);
   const lists = plans.map((plan) => ({
@@ -50,14 +52,24 @@ async function pairWithStored(run: Run, plans: readonly GroupPlan[]): Promise<Pa
   const subjectOf = ({ subjectId }: StoredLesson) => subjects.get(subjectId) as Subject;
 
   return lists.flatMap(({ plan, listed: ofGroup }) => {
-    const { matches, unclaimed } = matchLessons(
+    const matching = matchLessons(
       ofGroup,
       storedByGroup.get(plan.id) ?? [],
       (lesson) => subjectOf(lesson).key,
       run.sourceKind,
     );
+    if (run.sourceKind === 'csv') refuseRenumbering(matching, now);
+    const {
+      listed: compared,
+      matches,
+      unclaimed,
+      spared,
+    } = run.job.options.from
+      ? { ...matching, spared: 0 }
+      : spareThePast(matching, now, run.skippedRows);
+    run.counts.unchanged += spared;
     unclaimed.forEach((lesson) => run.missing.note(lesson, plan.name, subjectOf(lesson).name));
-    return ofGroup.map((listed) => {
+    return compared.map((listed) => {
       const stored = matches.get(listed);
       const stated = listed.row.semester ?? listed.weekly?.semester;
       // A row that names no semester does not take a lesson out of the one that it has.

@@ -61,7 +61,11 @@ export const timetableImport = defineImporter({
     if (!job.options.dryRun) {
       if (run.counts.created >= ANALYZE_FROM) await analyze();
       await changes.publish();
-      await announceGroups(portal, tx, run.newSubjects.map(({ groupId }) => groupId));
+      await announceGroups(
+        portal,
+        tx,
+        run.newSubjects.map(({ groupId }) => groupId),
+      );
     }
     const newSubjects = distinctNames(run.newSubjects);
     return { ...run.counts, ...missing, newGroups, newSubjects, skippedRows };

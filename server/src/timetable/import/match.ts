@@ -6,6 +6,14 @@ import { slotKey, valuesOf, type Listed } from './listed';
 /** A lesson that the office added has had no row, so it stands in for one. */
 export const lastImported = (lesson: StoredLesson) => lesson.source ?? lesson;
 
+/** One group's lessons in the file, beside its stored ones. */
+export interface Matching {
+  listed: readonly Listed[];
+  matches: ReadonlyMap<Listed, StoredLesson>;
+  unclaimed: readonly StoredLesson[];
+  subjectKeyOf(lesson: StoredLesson): string;
+}
+
 /**
  * Pairs one group's listed lessons with its stored ones, each at most once: by source id, else by
  * subject, subgroup and the start last imported, else by the start that the office has given since.
@@ -15,7 +23,7 @@ export function matchLessons(
   stored: readonly StoredLesson[],
   subjectKeyOf: (lesson: StoredLesson) => string,
   sourceKind: string,
-) {
+): Matching {
   const matches = new Map<Listed, StoredLesson>();
   const unclaimed = new Set(stored);
 
@@ -74,5 +82,5 @@ export function matchLessons(
     slotOf,
     ...likenesses,
   );
-  return { matches, unclaimed: [...unclaimed] };
+  return { listed, matches, unclaimed: [...unclaimed], subjectKeyOf };
 }
