@@ -87,7 +87,7 @@ export function decisionNotice({ from, to, state, comment }: Excuse): Unaddresse
   };
   return {
     type: 'excuse_decided',
-    targetRoute: '/attendance',
+    targetRoute: '/excuses',
     text: {
       en: { title: `Your reason was ${state}`, body: body('en') },
       ru: { title: accepted ? 'Причина принята' : 'Причина отклонена', body: body('ru') },

@@ -1,4 +1,5 @@
 import { useAssignmentErrands } from '@/hooks/useAssignmentErrands';
+import { useAttendanceErrands } from '@/hooks/useAttendance';
 import { useChatErrands } from '@/hooks/useChatErrands';
 import { useLessonReminders } from '@/hooks/useLessonReminders';
 import { usePushMessages } from '@/hooks/usePushMessages';
@@ -12,6 +13,7 @@ export function Errands() {
   usePushMessages(pushGateway);
   useLessonReminders();
   useAssignmentErrands();
+  useAttendanceErrands();
   useChatErrands();
   useQuizErrands();
   useStudentIdErrands();

@@ -1,0 +1,1 @@
+export { SubjectAttendanceScreen as default } from '@/screens/SubjectAttendanceScreen';

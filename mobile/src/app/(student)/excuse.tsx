@@ -1,0 +1,1 @@
+export { ExcuseScreen as default } from '@/screens/ExcuseScreen';
