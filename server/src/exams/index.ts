@@ -1,3 +1,44 @@
+import { eq } from 'drizzle-orm';
+import { HOUR, SECOND } from '@portal/contract/time';
+import { subjects } from '../academics';
+import { offerImport } from '../imports';
+import { tellStudents } from '../live';
+import { found } from '../platform/errors';
 import type { Feature } from '../platform/http/types';
+import { attemptGraded, ownAttempts } from '../quizzes';
+import { examsImport } from './examsImport';
+import { ATTEMPT_OWNER } from './faceChecks';
+import { forgetOldFrames, frameDaysOf } from './frames';
+import { warnOfMissingPhotos } from './missingPhotos';
+import { officeRoutes } from './officeRoutes';
+import { runRechecks } from './rechecks';
+import { sittingRoutes } from './sittingRoutes';
+import { showsScores } from './standing';
+import { studentRoutes } from './studentRoutes';
+import { exams } from './tables';
 
-export const examsFeature: Feature = () => {};
+export const examsFeature: Feature = ({ student, office }, portal) => {
+  // Read now, so that a bad setting stops the start.
+  frameDaysOf(portal);
+  studentRoutes(student, portal);
+  officeRoutes(office, portal);
+  sittingRoutes(office, portal);
+  offerImport(portal, examsImport);
+
+  ownAttempts(portal, ATTEMPT_OWNER, async (db, { ownerId }) => {
+    const rows = await db
+      .select({ exam: exams, title: subjects.name })
+      .from(exams)
+      .innerJoin(subjects, eq(subjects.id, exams.subjectId))
+      .where(eq(exams.id, ownerId));
+    const { exam, title } = found(rows, 'exam');
+    return { title, showScore: showsScores(exam), showAnswers: exam.releasedAt !== null };
+  });
+  portal.events.on(attemptGraded, async (tx, { ownerKind, studentId }) => {
+    if (ownerKind === ATTEMPT_OWNER) await tellStudents(portal, tx, [studentId], 'exams');
+  });
+
+  portal.jobs.every(2 * SECOND, 'run exam re-checks', () => runRechecks(portal));
+  portal.jobs.every(HOUR, 'warn of missing photos', () => warnOfMissingPhotos(portal));
+  portal.jobs.every(HOUR, 'forget old frames', () => forgetOldFrames(portal));
+};

@@ -1,0 +1,123 @@
+import { idParamsSchema, OK, okSchema } from '@portal/contract/common';
+import {
+  examCheckSchema,
+  examDeviceSchema,
+  examEventSchema,
+  examListSchema,
+  examSchema,
+  type ExamEvent,
+} from '@portal/contract/exams';
+import { faceFramesSchema, facePromptSchema } from '@portal/contract/faces';
+import { askForFace } from '../faces';
+import type { Tx } from '../platform/database/types';
+import { found } from '../platform/errors';
+import { once } from '../platform/http/once';
+import type { Api } from '../platform/http/types';
+import type { Portal } from '../platform/portal';
+import { requireCheckDue, requireFitDevice } from './admission';
+import { askedAt, takeFaceCheck } from './faceChecks';
+import { advance } from './rechecks';
+import {
+  changeSitting,
+  isLogOf,
+  isSitting,
+  lockSitting,
+  writeLog,
+  type SittingKey,
+} from './sittings';
+import { examOfStudent, examsOfStudent } from './studentExams';
+import { examLog, sittings } from './tables';
+
+/** Past this many entries, an attempt's log takes no more from the app. */
+const MAX_LOG_ENTRIES = 1000;
+
+async function noteEvent(
+  portal: Portal,
+  tx: Tx,
+  key: SittingKey,
+  sessionId: string,
+  { kind, at }: ExamEvent,
+) {
+  found(await tx.select().from(sittings).where(isSitting(key)), 'exam');
+  const standing = await lockSitting(tx, key);
+  const { sitting } = standing;
+  const otherDevice = sitting.testId !== null && sitting.sessionId !== sessionId;
+  if ((await tx.$count(examLog, isLogOf(key))) < MAX_LOG_ENTRIES) {
+    await writeLog(portal, tx, key, kind, { happenedAt: at, otherDevice });
+  }
+  if (otherDevice && !sitting.pausedUntil) {
+    await changeSitting(portal, tx, sitting, { recheckAt: portal.clock.iso() });
+    await advance(portal, tx, standing);
+  }
+  return OK;
+}
+
+export function studentRoutes(student: Api, portal: Portal): void {
+  const params = idParamsSchema;
+
+  student.get(
+    '/exams',
+    { schema: { summary: 'The student’s exams, by start', response: { 200: examListSchema } } },
+    async ({ studentId }) => ({
+      exams: await examsOfStudent(portal, studentId),
+      demo: portal.config.demo,
+    }),
+  );
+
+  student.get(
+    '/exams/:id',
+    { schema: { summary: 'One exam', params, response: { 200: examSchema } } },
+    ({ studentId, params: { id } }) => examOfStudent(portal, studentId, id),
+  );
+
+  student.post(
+    '/exams/:id/prompt',
+    {
+      schema: {
+        summary: 'The poses for the face check before the start, or for a re-check',
+        params,
+        body: examDeviceSchema,
+        response: { 200: facePromptSchema },
+      },
+    },
+    async ({ studentId, params: { id: examId }, body }) => {
+      requireCheckDue(await examOfStudent(portal, studentId, examId), portal.clock.iso());
+      await requireFitDevice(portal, { examId, studentId }, body);
+      return askForFace(portal, askedAt({ examId, studentId }));
+    },
+  );
+
+  student.post(
+    '/exams/:id/check',
+    {
+      schema: {
+        summary: 'Judge the frames; a pass starts or resumes the attempt. Safe to repeat',
+        params,
+        body: faceFramesSchema,
+        response: { 200: examCheckSchema },
+      },
+    },
+    async ({ studentId, sessionId, params: { id: examId }, body }) => ({
+      ...(await takeFaceCheck(portal, { examId, studentId }, sessionId, body)),
+      exam: await examOfStudent(portal, studentId, examId),
+    }),
+  );
+
+  student.post(
+    '/exams/:id/events',
+    {
+      schema: {
+        summary: 'Log that the student entered or left the exam, or took a screenshot',
+        params,
+        body: examEventSchema,
+        response: { 200: okSchema },
+      },
+    },
+    (request) => {
+      const key = { examId: request.params.id, studentId: request.studentId };
+      return once(portal, request, (tx) =>
+        noteEvent(portal, tx, key, request.sessionId, request.body),
+      );
+    },
+  );
+}
