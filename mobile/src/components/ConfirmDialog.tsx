@@ -1,9 +1,13 @@
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useLock } from '@/hooks/useLock';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+
+/** A dialog has a window of its own, so what must lie above a screen is drawn again in it. */
+export const DialogOverlay = createContext<ReactNode>(null);
 
 type ConfirmDialogProps = Readonly<{
   open: boolean;
@@ -42,6 +46,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
             />
           </Card>
         </ScrollView>
+        {use(DialogOverlay)}
       </View>
     </Modal>
   );

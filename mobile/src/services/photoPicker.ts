@@ -8,13 +8,13 @@ const LONGEST_SIDE = 2000;
 const JPEG_QUALITY = 0.7;
 
 /** Redraws a photo as an upright JPEG of a size fit to send, without its location data. */
-export async function shrinkPhoto(uri: string) {
+export async function shrinkPhoto(uri: string, { side = LONGEST_SIDE, base64 = false } = {}) {
   const original = await ImageManipulator.manipulate(uri).renderAsync();
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(original.width, original.height));
+  const scale = Math.min(1, side / Math.max(original.width, original.height));
   const image = await ImageManipulator.manipulate(uri)
     .resize({ width: Math.round(original.width * scale) })
     .renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64 });
 }
 
 /** One photo, from the camera or the library. Throws `camera_denied` when the camera is refused. */
