@@ -8,7 +8,7 @@ import {
   subjectsOfGroups,
   subjectSpeller,
 } from '../academics';
-import { COLUMN, defineImporter, distinctRows, nameKey, refuseOn, type RowOf } from '../imports';
+import { COLUMN, defineImporter, distinctRows, refuseOn, type RowOf } from '../imports';
 import { newId } from '../platform/database/columns';
 import { isAnyOf, takeTurn } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
@@ -40,9 +40,9 @@ async function withSubjects(tx: Tx, rows: Row[]) {
   const known = groupBy(await subjectsOfGroups(tx, groupIds), (it) => `${it.groupId} ${it.key}`);
   const names = rows.map((row) => {
     const groupId = groupIdOf.get(row.group) as string;
-    const name = spell(groupId, row.subject);
+    const { name, key } = spell(groupId, row.subject);
     const current = semesterOf(groupId, row.date);
-    const taught = (known.get(`${groupId} ${nameKey(name)}`) ?? []).map((it) => it.semester);
+    const taught = (known.get(`${groupId} ${key}`) ?? []).map((it) => it.semester);
     const soFar = taught.filter((semester) => semester <= current);
     return { groupId, name, semester: soFar.length > 0 ? Math.max(...soFar) : current, row };
   });

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { HOUR, SECOND } from '@portal/contract/time';
+import { HOUR, MINUTE, SECOND } from '@portal/contract/time';
 import { subjects } from '../academics';
 import { offerImport } from '../imports';
 import { tellStudents } from '../live';
@@ -12,6 +12,7 @@ import { forgetOldFrames, frameDaysOf } from './frames';
 import { warnOfMissingPhotos } from './missingPhotos';
 import { officeRoutes } from './officeRoutes';
 import { runRechecks } from './rechecks';
+import { seatLatePayers } from './schedule';
 import { sittingRoutes } from './sittingRoutes';
 import { showsScores } from './standing';
 import { studentRoutes } from './studentRoutes';
@@ -39,6 +40,7 @@ export const examsFeature: Feature = ({ student, office }, portal) => {
   });
 
   portal.jobs.every(2 * SECOND, 'run exam re-checks', () => runRechecks(portal));
+  portal.jobs.every(MINUTE, 'seat late payers', () => seatLatePayers(portal));
   portal.jobs.every(HOUR, 'warn of missing photos', () => warnOfMissingPhotos(portal));
   portal.jobs.every(HOUR, 'forget old frames', () => forgetOldFrames(portal));
 };

@@ -1,9 +1,9 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, not } from 'drizzle-orm';
 import { subjectById } from '../academics';
 import { tellStudents } from '../live';
 import { notify } from '../notifications';
 import { writeRows } from '../platform/database/queries';
-import type { Tx } from '../platform/database/types';
+import type { Db, Tx } from '../platform/database/types';
 import { conflict, invalid } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { voidAttempt } from '../quizzes';
@@ -11,7 +11,7 @@ import { attachRetakeExam, paidRetakes } from '../retakes';
 import { scheduleExam } from '../timetable';
 import { withoutPhoto } from './missingPhotos';
 import { noticeOf, type News } from './notices';
-import { standingsAt } from './sittings';
+import { lockExam, standingsAt } from './sittings';
 import { endOf } from './standing';
 import { exams, sittings, type StoredExam } from './tables';
 
@@ -30,15 +30,19 @@ export const PAPER_EXAM = {
 
 const FIXED_ONCE_BEGUN = ['startsAt', 'durationSec', 'questionSetId', 'mockUntil'] as const;
 
-/** Seats those who have paid for the subject's retake and have no exam that will take place. */
-async function seatRetakers(portal: Portal, tx: Tx, exam: StoredExam): Promise<string[]> {
-  const cancelled = await tx
+/** The paid retakes of the exam's subject that have no exam which will take place. */
+async function waitingRetakes(db: Db, exam: StoredExam) {
+  const cancelled = await db
     .select({ id: exams.id })
     .from(exams)
     .where(and(eq(exams.subjectId, exam.subjectId), exams.cancelled));
-  const waiting = (await paidRetakes(tx, exam.subjectId)).filter(
+  return (await paidRetakes(db, exam.subjectId)).filter(
     ({ examId }) => !examId || cancelled.some(({ id }) => id === examId),
   );
+}
+
+async function seatRetakers(portal: Portal, tx: Tx, exam: StoredExam): Promise<string[]> {
+  const waiting = await waitingRetakes(tx, exam);
   const seats = waiting.map(({ studentId }) => ({ examId: exam.id, studentId }));
   await writeRows(tx, sittings, seats, { onConflict: { key: ['examId', 'studentId'], update: [] } });
   const retakeIds = waiting.map(({ id }) => id);
@@ -104,4 +108,20 @@ export async function saveExam(portal: Portal, tx: Tx, exam: StoredExam, before?
       unknown.map(({ id }) => id),
     ),
   ]);
+}
+
+/** Whoever pays after a retake exam was scheduled joins the first one still ahead. */
+export async function seatLatePayers(portal: Portal): Promise<void> {
+  const ahead = await portal.db
+    .select()
+    .from(exams)
+    .where(and(exams.isRetake, not(exams.cancelled), gt(exams.startsAt, portal.clock.iso())))
+    .orderBy(exams.startsAt);
+  for (const each of ahead) {
+    if ((await waitingRetakes(portal.db, each)).length === 0) continue;
+    await portal.transaction(async (tx) => {
+      const exam = await lockExam(tx, each.id);
+      await saveExam(portal, tx, exam, exam);
+    });
+  }
 }
