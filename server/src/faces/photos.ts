@@ -91,11 +91,15 @@ export async function enrolPhoto(
   portal: Portal,
   studentId: string,
   picture: Uint8Array,
+  { onlyIfUsable = false } = {},
 ): Promise<EnrolledPhoto> {
   const portrait = await asPortrait(picture);
   const findings = await examine(portal, portrait, false);
-  const photoUrl = await storePhoto(portal, studentId, portrait, findings);
   const { problem } = findings;
+  if (problem && onlyIfUsable) {
+    throw new PortalError(422, 'photo_unusable', `Not stored: ${ADVICE[problem]}.`);
+  }
+  const photoUrl = await storePhoto(portal, studentId, portrait, findings);
   const message = problem
     ? `Stored, but the face check cannot use this photo: ${ADVICE[problem]}.`
     : 'Stored.';

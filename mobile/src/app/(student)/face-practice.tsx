@@ -1,0 +1,1 @@
+export { FacePracticeScreen as default } from '@/screens/FacePracticeScreen';

@@ -1,0 +1,56 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FRAME_SIDE } from '@portal/contract/faces';
+import { shrinkPhoto } from '@/services/photoPicker';
+import type { TakeFrame } from '@/types/exams';
+import { Failure } from '@/utils/failure';
+import { CameraGate } from '../camera/CameraGate';
+import { ErrorBanner } from '../ErrorBanner';
+
+export type FrontCameraProps = Readonly<{
+  /** Lays out the preview, once the camera is allowed. `takeFrame` is absent until it runs. */
+  children: (preview: ReactNode, takeFrame: TakeFrame | undefined) => ReactNode;
+}>;
+
+export default function FrontCamera({ children }: FrontCameraProps) {
+  const { t } = useTranslation();
+  const camera = useRef<CameraView>(null);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+
+  // The preview is a mirror, but the picture is not: the server relies on that for left and right.
+  async function takeFrame() {
+    const options = { shutterSound: false, quality: 0.8, imageType: 'jpg' } as const;
+    const picture = await camera.current?.takePictureAsync(options).catch(() => undefined);
+    const frame = picture && (await shrinkPhoto(picture.uri, { side: FRAME_SIDE, base64: true }));
+    if (!frame?.base64) throw new Failure('front_camera_failed');
+    return frame.base64;
+  }
+
+  const preview = (
+    <View
+      role="img"
+      aria-label={t('exams.face.preview')}
+      className="h-64 w-52 self-center overflow-hidden rounded-card bg-line"
+    >
+      <CameraView
+        ref={camera}
+        facing="front"
+        animateShutter={false}
+        style={StyleSheet.absoluteFill}
+        onCameraReady={() => setStatus((before) => (before === 'failed' ? before : 'ready'))}
+        onMountError={() => setStatus('failed')}
+      />
+    </View>
+  );
+  return (
+    <CameraGate>
+      {status === 'failed' ? (
+        <ErrorBanner code="front_camera_failed" onRetry={() => setStatus('starting')} />
+      ) : (
+        children(preview, status === 'ready' ? takeFrame : undefined)
+      )}
+    </CameraGate>
+  );
+}
