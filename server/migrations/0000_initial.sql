@@ -114,6 +114,49 @@ CREATE TABLE "register_changes" (
 	"changes" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "exam_log" (
+	"id" text PRIMARY KEY NOT NULL,
+	"exam_id" text NOT NULL,
+	"student_id" text NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "exam_log_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"details" jsonb NOT NULL,
+	"frames" text[]
+);
+--> statement-breakpoint
+CREATE TABLE "exams" (
+	"id" text PRIMARY KEY NOT NULL,
+	"subject_id" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"room" text NOT NULL,
+	"question_set_id" text,
+	"recheck_every_sec" integer,
+	"is_retake" boolean NOT NULL,
+	"mock_until" timestamp with time zone,
+	"cancelled" boolean NOT NULL,
+	"released_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "exam_sittings" (
+	"exam_id" text NOT NULL,
+	"student_id" text NOT NULL,
+	"test_id" text,
+	"session_id" text,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"granted_sec" integer DEFAULT 0 NOT NULL,
+	"delay_ms" integer DEFAULT 0 NOT NULL,
+	"delay_counted_to" timestamp with time zone,
+	"recheck_at" timestamp with time zone,
+	"paused_until" timestamp with time zone,
+	"flags" integer DEFAULT 0 NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
+	"score" double precision,
+	"grade_before" double precision,
+	CONSTRAINT "exam_sittings_exam_id_student_id_pk" PRIMARY KEY("exam_id","student_id")
+);
+--> statement-breakpoint
 CREATE TABLE "face_prompts" (
 	"student_id" text NOT NULL,
 	"purpose" text NOT NULL,
@@ -367,6 +410,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_student_id_students_id_fk" FOREI
 ALTER TABLE "excuses" ADD CONSTRAINT "excuses_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "marks" ADD CONSTRAINT "marks_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_log" ADD CONSTRAINT "exam_log_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_log" ADD CONSTRAINT "exam_log_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exams" ADD CONSTRAINT "exams_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exams" ADD CONSTRAINT "exams_question_set_id_question_sets_id_fk" FOREIGN KEY ("question_set_id") REFERENCES "public"."question_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_test_id_attempts_id_fk" FOREIGN KEY ("test_id") REFERENCES "public"."attempts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_prompts" ADD CONSTRAINT "face_prompts_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_references" ADD CONSTRAINT "face_references_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +452,13 @@ CREATE INDEX "excuses_state_number_index" ON "excuses" USING btree ("state","num
 CREATE INDEX "marks_lesson_id_index" ON "marks" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "marks_not_present" ON "marks" USING btree ("student_id") WHERE "marks"."status" <> 'present';--> statement-breakpoint
 CREATE INDEX "register_changes_lesson_id_index" ON "register_changes" USING btree ("lesson_id");--> statement-breakpoint
+CREATE INDEX "exam_log_exam_id_student_id_index" ON "exam_log" USING btree ("exam_id","student_id");--> statement-breakpoint
+CREATE INDEX "exam_log_frames" ON "exam_log" USING btree ("at") WHERE "exam_log"."frames" is not null;--> statement-breakpoint
+CREATE INDEX "exams_subject_id_index" ON "exams" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "exams_starts_at_index" ON "exams" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "exam_sittings_student_id_index" ON "exam_sittings" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "exam_sittings_recheck" ON "exam_sittings" USING btree ("recheck_at") WHERE "exam_sittings"."recheck_at" is not null;--> statement-breakpoint
+CREATE INDEX "exam_sittings_paused" ON "exam_sittings" USING btree ("paused_until") WHERE "exam_sittings"."paused_until" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_student_id_id_index" ON "notifications" USING btree ("student_id","id");--> statement-breakpoint
 CREATE INDEX "invoices_student_id_index" ON "invoices" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "invoices_pending_since_index" ON "invoices" USING btree ("pending_since") WHERE "invoices"."pending_since" is not null;--> statement-breakpoint

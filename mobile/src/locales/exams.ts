@@ -25,11 +25,14 @@ export const exams = defineStrings({
     rulesTitle: 'Rules',
     rules: {
       paper: 'Come to the room before the start, with your student ID.',
-      opens: 'The face check opens 10 minutes before the start. If you are late, the exam still ends on time.',
+      opens:
+        'The face check opens 10 minutes before the start. If you are late, the exam still ends on time.',
       mock: 'The timer starts when you pass the face check. The result does not count towards your grades.',
       face: 'Sit alone, in good light. Three failed checks lock the exam. A lost connection is not a failure.',
-      rechecks: 'The check is repeated at random times. Pass it within 2 minutes, or the office will review your attempt.',
-      screen: 'Screenshots are blocked, the screen shows your student number, and leaving the app is logged.',
+      rechecks:
+        'The check is repeated at random times. Pass it within 2 minutes, or the office will review your attempt.',
+      screen:
+        'Screenshots are blocked, the screen shows your student number, and leaving the app is logged.',
       frames: 'Pictures are kept only from failed checks, for the office to review.',
     },
     begin: 'Go to the face check',
@@ -58,12 +61,15 @@ export const exams = defineStrings({
         pass: 'Face confirmed.',
         noFace: 'No face was seen. Uncover the camera and add light.',
         multipleFaces: 'More than one face was seen. You must be alone.',
-        otherPerson: 'The face did not match your photo. Face the light, and take off glasses or a mask.',
-        wrongMovement: 'The turns were not seen. Keep the camera still, and turn halfway to your shoulder.',
+        otherPerson:
+          'The face did not match your photo. Face the light, and take off glasses or a mask.',
+        wrongMovement:
+          'The turns were not seen. Keep the camera still, and turn halfway to your shoulder.',
       },
     },
     demo: {
-      explain: 'Demo: this student’s photo is a drawing. To pass, look at the camera and enrol your own face. The picture is stored on the demo’s server.',
+      explain:
+        'Demo: this student’s photo is a drawing. To pass, look at the camera and enrol your own face. The picture is stored on the demo’s server.',
       enrol: 'Use my face',
       enrolled: 'Your face is now this student’s photo. Start the check.',
     },
@@ -108,11 +114,14 @@ export const exams = defineStrings({
     rulesTitle: 'Правила',
     rules: {
       paper: 'Придите в аудиторию до начала и возьмите студенческий билет.',
-      opens: 'Проверка лица открывается за 10 минут до начала. При опоздании экзамен всё равно закончится вовремя.',
+      opens:
+        'Проверка лица открывается за 10 минут до начала. При опоздании экзамен всё равно закончится вовремя.',
       mock: 'Время пойдёт после проверки лица. Результат не влияет на оценки.',
       face: 'Сидите одни, при хорошем свете. Три неудачные проверки блокируют экзамен. Обрыв связи неудачей не считается.',
-      rechecks: 'Проверка повторяется в случайные моменты. Пройдите её за 2 минуты, иначе попытку рассмотрит деканат.',
-      screen: 'Снимки экрана запрещены, на экране виден ваш номер, выход из приложения записывается.',
+      rechecks:
+        'Проверка повторяется в случайные моменты. Пройдите её за 2 минуты, иначе попытку рассмотрит деканат.',
+      screen:
+        'Снимки экрана запрещены, на экране виден ваш номер, выход из приложения записывается.',
       frames: 'Сохраняются только кадры неудачных проверок, для деканата.',
     },
     begin: 'Перейти к проверке лица',
@@ -146,13 +155,15 @@ export const exams = defineStrings({
       },
     },
     demo: {
-      explain: 'Демо: фото этого студента нарисовано. Чтобы пройти проверку, посмотрите в камеру и сохраните своё лицо. Снимок хранится на демо-сервере.',
+      explain:
+        'Демо: фото этого студента нарисовано. Чтобы пройти проверку, посмотрите в камеру и сохраните своё лицо. Снимок хранится на демо-сервере.',
       enrol: 'Использовать моё лицо',
       enrolled: 'Теперь на фото студента ваше лицо. Начните проверку.',
     },
     errors: {
       exam_locked: 'Экзамен заблокирован после трёх неудачных проверок лица. Обратитесь в деканат.',
-      exam_barred: 'Вы не допущены к экзамену из-за пропусков без уважительной причины. Обратитесь в деканат.',
+      exam_barred:
+        'Вы не допущены к экзамену из-за пропусков без уважительной причины. Обратитесь в деканат.',
       exam_not_open: 'Этот экзамен не открыт.',
       check_not_due: 'Сейчас проверка лица не нужна.',
       no_photo: 'В деканате нет вашего подходящего фото. Сдайте его до дня экзамена.',
@@ -160,7 +171,8 @@ export const exams = defineStrings({
       rooted_device: 'На телефоне с root-доступом или джейлбрейком онлайн-экзамен сдать нельзя.',
       browser_refused: 'Онлайн-экзамен можно сдать только в приложении на телефоне.',
       capture_not_blocked: 'Не удалось защитить экран, поэтому вопросы скрыты.',
-      front_camera_failed: 'Фронтальная камера не работает. Закройте приложения, которые её используют.',
+      front_camera_failed:
+        'Фронтальная камера не работает. Закройте приложения, которые её используют.',
       face_check_busy: 'Проверка лица перегружена.',
       face_check_under_way: 'Предыдущая проверка ещё идёт.',
       prompt_expired: 'Прошло слишком много времени. Начните заново: попытка не засчитана.',
@@ -187,15 +199,22 @@ export const exams = defineStrings({
       missed: 'Topshirilmagan',
       cancelled: 'Bekor qilingan',
     },
-    obstacle: { barred: 'Davomat tufayli ruxsat yoʻq', locked: 'Bloklangan', noPhoto: 'Surat kerak' },
+    obstacle: {
+      barred: 'Davomat tufayli ruxsat yoʻq',
+      locked: 'Bloklangan',
+      noPhoto: 'Surat kerak',
+    },
     rulesTitle: 'Qoidalar',
     rules: {
       paper: 'Xonaga boshlanishidan oldin, talaba guvohnomasi bilan keling.',
-      opens: 'Yuz tekshiruvi boshlanishdan 10 daqiqa oldin ochiladi. Kechiksangiz ham, imtihon oʻz vaqtida tugaydi.',
+      opens:
+        'Yuz tekshiruvi boshlanishdan 10 daqiqa oldin ochiladi. Kechiksangiz ham, imtihon oʻz vaqtida tugaydi.',
       mock: 'Vaqt yuz tekshiruvidan oʻtganingizdan soʻng boshlanadi. Natija baholarga taʼsir qilmaydi.',
       face: 'Yorugʻ joyda yolgʻiz oʻtiring. Uchta muvaffaqiyatsiz tekshiruv imtihonni bloklaydi. Aloqa uzilishi hisobga olinmaydi.',
-      rechecks: 'Tekshiruv tasodifiy vaqtlarda takrorlanadi. 2 daqiqada oʻtmasangiz, urinishingizni dekanat koʻrib chiqadi.',
-      screen: 'Skrinshot olib boʻlmaydi, ekranda talaba raqamingiz turadi, ilovadan chiqish qayd etiladi.',
+      rechecks:
+        'Tekshiruv tasodifiy vaqtlarda takrorlanadi. 2 daqiqada oʻtmasangiz, urinishingizni dekanat koʻrib chiqadi.',
+      screen:
+        'Skrinshot olib boʻlmaydi, ekranda talaba raqamingiz turadi, ilovadan chiqish qayd etiladi.',
       frames: 'Faqat muvaffaqiyatsiz tekshiruv suratlari dekanat uchun saqlanadi.',
     },
     begin: 'Yuz tekshiruviga oʻtish',
@@ -206,7 +225,8 @@ export const exams = defineStrings({
     admitted: 'Yuz tasdiqlandi. Imtihon boshlanishiga {{time}} qoldi.',
     paused: 'Yuz tekshiruvi uchun tanaffus: {{time}}',
     pausedHint: 'Javoblaringiz saqlangan. Imtihon vaqti toʻxtamaydi.',
-    flagged: 'Yuz tekshiruvidan vaqtida oʻtilmadi. Davom eting: urinishingizni dekanat koʻrib chiqadi.',
+    flagged:
+      'Yuz tekshiruvidan vaqtida oʻtilmadi. Davom eting: urinishingizni dekanat koʻrib chiqadi.',
     face: {
       title: 'Yuz tekshiruvi',
       preview: 'Old kamera tasviri',
@@ -224,18 +244,23 @@ export const exams = defineStrings({
         pass: 'Yuz tasdiqlandi.',
         noFace: 'Yuz koʻrinmadi. Kamerani oching va yorugʻlikni oshiring.',
         multipleFaces: 'Kadrda bir nechta yuz bor. Yolgʻiz boʻlishingiz kerak.',
-        otherPerson: 'Yuz suratingizga mos kelmadi. Yorugʻlikka qarang, koʻzoynak yoki niqobni yeching.',
-        wrongMovement: 'Burilishlar koʻrinmadi. Kamerani qimirlatmay, boshingizni yelka tomon yarim buring.',
+        otherPerson:
+          'Yuz suratingizga mos kelmadi. Yorugʻlikka qarang, koʻzoynak yoki niqobni yeching.',
+        wrongMovement:
+          'Burilishlar koʻrinmadi. Kamerani qimirlatmay, boshingizni yelka tomon yarim buring.',
       },
     },
     demo: {
-      explain: 'Demo: bu talabaning surati chizilgan. Tekshiruvdan oʻtish uchun kameraga qarab, oʻz yuzingizni saqlang. Surat demo serverida qoladi.',
+      explain:
+        'Demo: bu talabaning surati chizilgan. Tekshiruvdan oʻtish uchun kameraga qarab, oʻz yuzingizni saqlang. Surat demo serverida qoladi.',
       enrol: 'Yuzimdan foydalanish',
       enrolled: 'Endi talaba suratida sizning yuzingiz. Tekshiruvni boshlang.',
     },
     errors: {
-      exam_locked: 'Uchta muvaffaqiyatsiz yuz tekshiruvidan soʻng imtihon bloklandi. Dekanatga murojaat qiling.',
-      exam_barred: 'Sababsiz qoldirilgan darslar tufayli imtihonga qoʻyilmadingiz. Dekanatga murojaat qiling.',
+      exam_locked:
+        'Uchta muvaffaqiyatsiz yuz tekshiruvidan soʻng imtihon bloklandi. Dekanatga murojaat qiling.',
+      exam_barred:
+        'Sababsiz qoldirilgan darslar tufayli imtihonga qoʻyilmadingiz. Dekanatga murojaat qiling.',
       exam_not_open: 'Bu imtihon ochiq emas.',
       check_not_due: 'Hozir yuz tekshiruvi kerak emas.',
       no_photo: 'Dekanatda yaroqli suratingiz yoʻq. Uni imtihon kunigacha topshiring.',

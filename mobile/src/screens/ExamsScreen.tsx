@@ -30,7 +30,9 @@ export function ExamsScreen() {
           <ExamFacts exam={exam} now={now} />
         </ListRow>
       )}
-      empty={<EmptyState icon="school-outline" title={t('exams.none')} hint={t('exams.noneHint')} />}
+      empty={
+        <EmptyState icon="school-outline" title={t('exams.none')} hint={t('exams.noneHint')} />
+      }
       below={
         <Button
           testID="open-face-practice"

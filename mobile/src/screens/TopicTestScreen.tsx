@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -6,7 +6,6 @@ import { QuestionRunner } from '@/components/quizzes/QuestionRunner';
 import { TestStanding } from '@/components/study/TestStanding';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { refreshTopics } from '@/store';
-import { testRead } from '@/store/reads/quizzes';
 import { topicRead } from '@/store/reads/study';
 
 function Outcome({ topicId }: Readonly<{ topicId: string }>) {
@@ -30,9 +29,6 @@ function Outcome({ topicId }: Readonly<{ topicId: string }>) {
 
 export function TopicTestScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const examId = useCachedRead(testRead(id)).data?.examId;
-  // An exam's questions are shown only behind its watermark and capture block.
-  if (examId) return <Redirect href={`/exam/${examId}`} />;
   return (
     <QuestionRunner
       testId={id}

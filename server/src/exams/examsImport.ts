@@ -83,7 +83,9 @@ export const examsImport = defineImporter({
     const stored = await tx
       .select()
       .from(exams)
-      .where(and(isAnyOf(exams.subjectId, subjectIds), not(exams.isRetake), isNull(exams.mockUntil)))
+      .where(
+        and(isAnyOf(exams.subjectId, subjectIds), not(exams.isRetake), isNull(exams.mockUntil)),
+      )
       .orderBy(exams.cancelled, exams.startsAt)
       .for('update');
     const dayOfExam = (exam: { startsAt: string }) =>
@@ -96,11 +98,16 @@ export const examsImport = defineImporter({
       const before = sameDay.find(({ startsAt }) => startsAt === fields.startsAt) ?? sameDay[0];
       storedOn.delete(key);
       const exam = { ...(before ?? { ...PAPER_EXAM, id: newId() }), ...fields, cancelled: false };
-      const outcome = !before ? 'created' : isDeepStrictEqual(exam, before) ? 'unchanged' : 'updated';
+      const outcome = !before
+        ? 'created'
+        : isDeepStrictEqual(exam, before)
+          ? 'unchanged'
+          : 'updated';
       counts[outcome] += 1;
       if (outcome === 'unchanged') continue;
       await saveExam(portal, tx, exam, before).catch((error: unknown) => {
-        if (error instanceof PortalError) refuseOn([{ row, cause: `${CANNOT_CHANGE} ${error.message}` }]);
+        if (error instanceof PortalError)
+          refuseOn([{ row, cause: `${CANNOT_CHANGE} ${error.message}` }]);
         throw error;
       });
       progress('storing exams', index + 1, rows.length);

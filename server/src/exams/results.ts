@@ -52,7 +52,12 @@ export async function enterScore(portal: Portal, tx: Tx, standing: LockedStandin
   if (exam.releasedAt) await publish(portal, tx, exam, [standing]);
 }
 
-export async function voidSitting(portal: Portal, tx: Tx, standing: LockedStanding, reason: string) {
+export async function voidSitting(
+  portal: Portal,
+  tx: Tx,
+  standing: LockedStanding,
+  reason: string,
+) {
   const { exam, sitting } = standing;
   if (sitting.voided) return;
   await writeLog(portal, tx, sitting, 'voided', { reason, score: scoreOf(standing) });

@@ -44,7 +44,9 @@ async function waitingRetakes(db: Db, exam: StoredExam) {
 async function seatRetakers(portal: Portal, tx: Tx, exam: StoredExam): Promise<string[]> {
   const waiting = await waitingRetakes(tx, exam);
   const seats = waiting.map(({ studentId }) => ({ examId: exam.id, studentId }));
-  await writeRows(tx, sittings, seats, { onConflict: { key: ['examId', 'studentId'], update: [] } });
+  await writeRows(tx, sittings, seats, {
+    onConflict: { key: ['examId', 'studentId'], update: [] },
+  });
   const retakeIds = waiting.map(({ id }) => id);
   await attachRetakeExam(portal, tx, retakeIds, exam.id);
   return seats.map(({ studentId }) => studentId);
@@ -59,7 +61,10 @@ async function checkChange(portal: Portal, tx: Tx, before: StoredExam, exam: Sto
   const restored = before.cancelled && !exam.cancelled;
   const altered = FIXED_ONCE_BEGUN.some((field) => before[field] !== exam[field]);
   if (begun.length > 0 && (altered || restored)) {
-    throw conflict('exam_begun', 'Students have begun it. Grant time, or cancel it and add another.');
+    throw conflict(
+      'exam_begun',
+      'Students have begun it. Grant time, or cancel it and add another.',
+    );
   }
   if (!exam.cancelled) return;
   for (const { testId } of begun) await voidAttempt(portal, tx, testId as string);
@@ -80,7 +85,9 @@ function newsOf(exam: StoredExam, before: StoredExam | undefined): News | undefi
 export async function saveExam(portal: Portal, tx: Tx, exam: StoredExam, before?: StoredExam) {
   const { id: examId, subjectId, startsAt: start, room, cancelled, isRetake, mockUntil } = exam;
   if (mockUntil && (!exam.questionSetId || isRetake || mockUntil <= start)) {
-    throw invalid('mockUntil: a mock exam has questions, is no retake, and closes after its start.');
+    throw invalid(
+      'mockUntil: a mock exam has questions, is no retake, and closes after its start.',
+    );
   }
   const { name } = await subjectById(tx, subjectId);
   if (before) await checkChange(portal, tx, before, exam);

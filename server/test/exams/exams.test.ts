@@ -21,7 +21,9 @@ async function candidate({ photo = true, exam = {} } = {}) {
   const { Algebra } = await uni.addLessons(group, [{ date: '2027-02-08' }]);
   if (photo) await ok(office.upload(`/office/students/${studentNo}/photo`, 'a.jpg', PHOTO.own));
   const usual = { subjectId: Algebra.id, startsAt: toIso(START), durationSec: 3600 };
-  const created = await ok(office.post('/office/exams', { ...usual, questions: QUESTIONS, ...exam }));
+  const created = await ok(
+    office.post('/office/exams', { ...usual, questions: QUESTIONS, ...exam }),
+  );
   const path = `/exams/${created.id}`;
   const me = {
     created,
@@ -194,8 +196,12 @@ test('a paid retake gets its exam, whose result reaches Grades until it is voide
   await ok(uni.importFile('grades', [{ studentNo, subject: 'Algebra', semester: 1, score: 40 }]));
   await ok(office.put('/office/retake-fee', { amountUzs: 1000 }));
   const { id } = await ok(me.student.post('/retakes', { subjectId: me.created.subjectId }));
-  const { invoiceId } = await ok(office.post(`/office/retakes/${id}/decision`, { decision: 'approved' }));
-  await ok(office.post(`/office/invoices/${invoiceId}/bank-payment`, { amountUzs: 1000, documentNo: '1' }));
+  const { invoiceId } = await ok(
+    office.post(`/office/retakes/${id}/decision`, { decision: 'approved' }),
+  );
+  await ok(
+    office.post(`/office/invoices/${invoiceId}/bank-payment`, { amountUzs: 1000, documentNo: '1' }),
+  );
   await uni.portal.jobs.run('seat late payers');
   expect((await ok(me.student.get('/retakes'))).retakes[0].examId).toBe(me.created.id);
 
@@ -218,9 +224,11 @@ describe('the exams table', () => {
     expect(await load()).toMatchObject({ created: 1, newSubjects: ['Algebra'] });
     expect(await load()).toMatchObject({ created: 0, unchanged: 1 });
     expect(await load({ room: '202' })).toMatchObject({ updated: 1 });
-      const range = 'from=2027-02-16T00:00:00Z&to=2027-02-17T00:00:00Z';
-      const { lessons } = await ok(student.get(`/lessons?${range}`));
-      expect(lessons).toMatchObject([{ type: 'exam', room: '202', start: '2027-02-16T04:00:00.000Z' }]);
+    const range = 'from=2027-02-16T00:00:00Z&to=2027-02-17T00:00:00Z';
+    const { lessons } = await ok(student.get(`/lessons?${range}`));
+    expect(lessons).toMatchObject([
+      { type: 'exam', room: '202', start: '2027-02-16T04:00:00.000Z' },
+    ]);
 
     expect((await load({ date: '2027-02-18' }, 'dryRun')).alsoScheduled).toHaveLength(1);
     await load({ date: '2027-02-18' }, 'missing=cancel');

@@ -38,7 +38,11 @@ export function ExamOverview({ exam, read, deviceFault }: ExamOverviewProps) {
 
   if (checking && canStart) {
     return (
-      <Screen title={t('exams.face.title')} subtitle={exam.subjectName} onBack={() => setChecking(false)}>
+      <Screen
+        title={t('exams.face.title')}
+        subtitle={exam.subjectName}
+        onBack={() => setChecking(false)}
+      >
         <FaceCheck
           judge={examJudge(exam.id)}
           note={t('exams.checksLeft', { left: exam.checksLeft })}
@@ -51,7 +55,9 @@ export function ExamOverview({ exam, read, deviceFault }: ExamOverviewProps) {
   const footer = exam.isOnline && ahead && !hindrance && (
     <Button
       testID="begin-exam"
-      label={canStart ? t('exams.begin') : t('exams.opensAt', { when: format.moment(opensAt(exam)) })}
+      label={
+        canStart ? t('exams.begin') : t('exams.opensAt', { when: format.moment(opensAt(exam)) })
+      }
       disabled={!canStart}
       onPress={() => setChecking(true)}
     />

@@ -53,7 +53,11 @@ export function ExamSession({ exam, testId }: Readonly<{ exam: Exam; testId: str
   if (shield !== 'up') {
     return (
       <Screen title={exam.subjectName}>
-        {shield === 'failed' ? <ErrorBanner code="capture_not_blocked" onRetry={retry} /> : <Spinner />}
+        {shield === 'failed' ? (
+          <ErrorBanner code="capture_not_blocked" onRetry={retry} />
+        ) : (
+          <Spinner />
+        )}
       </Screen>
     );
   }
