@@ -53,8 +53,8 @@ export function addImportCommand(program: Command): void {
     )
     .option('--absences-only', 'the file lists only the absences of --groups, --from to --to')
     .option('--groups <names>', 'with --absences-only: groups, separated by commas')
-    .option('--from <day>', 'with --absences-only: the first day, as YYYY-MM-DD')
-    .option('--to <day>', 'with --absences-only: the last day')
+    .option('--from <day>', 'the first day of absences or weekly rows, as YYYY-MM-DD')
+    .option('--to <day>', 'their last day')
     .option('--dry-run', 'report what would change, and store nothing')
     .action(sendFile);
 }

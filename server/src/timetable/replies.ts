@@ -32,9 +32,9 @@ export function replyCache({ db, clock }: Portal) {
   });
   const semesters = new KeyedCache<PreparedJson>({ max: MAX_CACHED_BYTES, sizeOf });
 
-  function lessonsBetween(sources: Sources, from: number, to: number): PreparedJson {
+  function lessonsBetween(sources: Sources, from: number, to: number, gzip: boolean): PreparedJson {
     // Stretches that hold the same lessons share a reply, whatever their exact bounds.
-    let key = keyOf(sources);
+    let key = `${keyOf(sources)} ${gzip}`;
     for (const { starts, ends } of sources.groups) {
       key += ` ${countBelow(ends, from + 1)} ${countBelow(starts, to)}`;
     }
@@ -42,7 +42,7 @@ export function replyCache({ db, clock }: Portal) {
     if (known) return known;
     const json = jsonWithLessons(entriesOf(sources, from, to));
     const reply = new PreparedJson(json, constants.Z_BEST_SPEED);
-    stretches.set(key, reply);
+    stretches.set(key, gzip ? reply.shrink() : reply);
     return reply;
   }
 

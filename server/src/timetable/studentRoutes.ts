@@ -1,6 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { lessonListSchema, timetableSchema } from '@portal/contract/timetable';
-import type { PreparedJson } from '../platform/http/preparedJson';
+import { acceptsGzip, type PreparedJson } from '../platform/http/preparedJson';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { replyCache } from './replies';
@@ -34,7 +34,8 @@ export function studentRoutes(student: Api, portal: Portal): void {
     },
     (request, reply) => {
       const { from, to } = readRange(request.query);
-      answer(request, reply, (sources) => replies.lessonsBetween(sources, from, to));
+      const gzip = acceptsGzip(request);
+      answer(request, reply, (sources) => replies.lessonsBetween(sources, from, to, gzip));
     },
   );
 

@@ -5,6 +5,9 @@ import type { FastifyReply, FastifyRequest, onSendHookHandler } from 'fastify';
 const COMPRESS_FROM_BYTES = 1024;
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
 
+export const acceptsGzip = ({ headers }: FastifyRequest): boolean =>
+  ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
+
 /** A JSON reply with its ETag and compressed form, each computed once however often it is sent. */
 export class PreparedJson {
   private body?: Buffer;
@@ -40,9 +43,8 @@ export class PreparedJson {
       return null;
     }
     reply.type('application/json; charset=utf-8');
-    const accepted = request.headers['accept-encoding'];
     const isSmall = this.body && this.body.length < COMPRESS_FROM_BYTES;
-    if (isSmall || !accepted || !ACCEPTS_GZIP.test(accepted)) {
+    if (isSmall || !acceptsGzip(request)) {
       return this.body ?? gunzipSync(this.compressed as Buffer);
     }
     reply.header('content-encoding', 'gzip');

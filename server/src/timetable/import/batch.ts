@@ -121,8 +121,8 @@ export async function compareBatch(run: Run, plans: readonly GroupPlan[]): Promi
     pairings.map(({ taught }) => taught),
   );
   run.newSubjects.push(...created);
-  const groupIds = plans.map(({ id }) => id);
-  const noveltyOf = await noveltyFinder(tx, groupIds, run.job.portal.clock.utcOffset);
+  const growing = new Set(pairings.flatMap(({ stored, taught }) => (stored ? [] : taught.groupId)));
+  const noveltyOf = await noveltyFinder(tx, [...growing], run.job.portal.clock.utcOffset);
 
   for (const pairing of pairings) {
     const { listed, stored, taught, semesterInferred } = pairing;
