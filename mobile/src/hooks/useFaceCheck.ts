@@ -4,6 +4,7 @@ import { SECOND } from '@portal/contract/time';
 import type { FaceJudge } from '@/services/faceCheck';
 import type { TakeFrame } from '@/types/exams';
 import { codeOf, Failure } from '@/utils/failure';
+import { wait } from '@/utils/wait';
 import { useAction } from './useAction';
 
 /** Long enough to read the prompt and turn. */
@@ -15,8 +16,6 @@ type Stage =
   | { name: 'ready'; verdict?: FaceVerdict }
   | { name: 'posing'; pose: Pose; step: number }
   | { name: 'judging'; delayCode?: string };
-
-const wait = (milliseconds: number) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /** Walks the student through the server's prompt, and sends the frames until there is a verdict. */
 export function useFaceCheck(judge: FaceJudge) {

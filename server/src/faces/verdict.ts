@@ -10,8 +10,9 @@ interface Limits {
 }
 
 export interface Judgement extends FaceVerdict {
-  /** Of the straight frame from the enrolled photo. The office calibrates by it. */
-  distance: number | null;
+  /** The office calibrates by these: the distance from the photo, and the lesser turn. */
+  distance?: number;
+  turnDegrees?: number;
 }
 
 const distanceBetween = (a: readonly number[], b: readonly number[]) =>
@@ -26,21 +27,22 @@ export function judge(
   const spoilt = sightings.find(({ kind }) => kind !== 'face');
   if (spoilt) {
     const outcome = spoilt.kind === 'multipleFaces' ? spoilt.kind : 'noFace';
-    return { outcome, reason: null, distance: null };
+    return { outcome, reason: null };
   }
   const faceWhen = (pose: Pose) => sightings[poses.indexOf(pose)] as Face;
   const [straight, left, right] = [faceWhen('straight'), faceWhen('left'), faceWhen('right')];
   const distance = distanceBetween(enrolled, straight.descriptor);
+  const turnDegrees = Math.min(left.turn - straight.turn, straight.turn - right.turn);
   const isSamePerson = ({ descriptor }: Face) =>
     [enrolled, straight.descriptor].some(
       (known) => distanceBetween(known, descriptor) <= maxDistance + TURNED_ALLOWANCE,
     );
 
   if (distance > maxDistance || !isSamePerson(left) || !isSamePerson(right)) {
-    return { outcome: 'fail', reason: 'otherPerson', distance };
+    return { outcome: 'fail', reason: 'otherPerson', distance, turnDegrees };
   }
-  if (left.turn - straight.turn < minTurn || straight.turn - right.turn < minTurn) {
-    return { outcome: 'fail', reason: 'wrongMovement', distance };
+  if (turnDegrees < minTurn) {
+    return { outcome: 'fail', reason: 'wrongMovement', distance, turnDegrees };
   }
-  return { outcome: 'pass', reason: null, distance };
+  return { outcome: 'pass', reason: null, distance, turnDegrees };
 }

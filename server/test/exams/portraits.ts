@@ -35,13 +35,13 @@ const lookingRight = () => crop('sample3.jpg', 1140, 350, 400);
 
 /** One person in the three poses, all made from a photo in which her head is turned. */
 export const POSED = {
-  right: await jpeg(lookingRight()),
-  left: await jpeg(lookingRight().flop()),
+  right: await jpeg(await turned(lookingRight(), -13)),
+  left: await jpeg((await turned(lookingRight(), -13)).flop()),
   straight: await jpeg(await turned(lookingRight(), 45)),
 };
 
 export const PHOTO = {
-  own: POSED.right,
+  own: await jpeg(lookingRight()),
   ownOnAnotherDay: await jpeg(crop('sample1.jpg', 1540, 350, 460)),
   stranger: await jpeg(crop('sample5.jpg', 488, 1060, 400)),
   twoFaces: await jpeg(crop('sample6.jpg', 1410, 400, 660)),

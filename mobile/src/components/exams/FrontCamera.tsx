@@ -1,4 +1,4 @@
-import { CameraView } from 'expo-camera';
+import { CameraView, type CameraCapturedPicture } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,10 +6,16 @@ import { FRAME_SIDE } from '@portal/contract/faces';
 import { shrinkPhoto } from '@/services/photoPicker';
 import type { TakeFrame } from '@/types/exams';
 import { Failure } from '@/utils/failure';
+import { wait } from '@/utils/wait';
 import { CameraGate } from '../camera/CameraGate';
 import { ErrorBanner } from '../ErrorBanner';
 
-export type FrontCameraProps = Readonly<{
+// The preview is a mirror, but the picture is not: the server relies on that for left and right.
+const SHOT = { shutterSound: false, quality: 0.8, imageType: 'jpg' } as const;
+const SHOT_TRIES = 10;
+const BETWEEN_TRIES_MS = 300;
+
+type FrontCameraProps = Readonly<{
   /** Lays out the preview, once the camera is allowed. `takeFrame` is absent until it runs. */
   children: (preview: ReactNode, takeFrame: TakeFrame | undefined) => ReactNode;
 }>;
@@ -19,10 +25,16 @@ export default function FrontCamera({ children }: FrontCameraProps) {
   const camera = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
 
-  // The preview is a mirror, but the picture is not: the server relies on that for left and right.
+  // A browser calls its camera ready before the first picture has arrived.
+  async function shoot(triesLeft = SHOT_TRIES): Promise<CameraCapturedPicture | undefined> {
+    const picture = await camera.current?.takePictureAsync(SHOT).catch(() => undefined);
+    if (picture || !camera.current || triesLeft === 1) return picture;
+    await wait(BETWEEN_TRIES_MS);
+    return shoot(triesLeft - 1);
+  }
+
   async function takeFrame() {
-    const options = { shutterSound: false, quality: 0.8, imageType: 'jpg' } as const;
-    const picture = await camera.current?.takePictureAsync(options).catch(() => undefined);
+    const picture = await shoot();
     const frame = picture && (await shrinkPhoto(picture.uri, { side: FRAME_SIDE, base64: true }));
     if (!frame?.base64) throw new Failure('front_camera_failed');
     return frame.base64;

@@ -22,7 +22,7 @@ export function Watermark() {
     >
       {times(height / ROW_HEIGHT).map((row) => (
         <View key={row} className="flex-row justify-around">
-          {times(width / MARK_WIDTH - (row % 2 ? 1 : 0.5)).map((mark) => (
+          {times(width / MARK_WIDTH - 0.5).map((mark) => (
             <AppText key={mark} size="small" tone="muted" strong tabular style={SLANT}>
               {`${studentNo} · ${time}`}
             </AppText>
