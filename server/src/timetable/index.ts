@@ -2,10 +2,11 @@ import { announceGroups, semestersChanged } from '../academics';
 import { offerImport } from '../imports';
 import type { Feature } from '../platform/http/types';
 import { feedRoutes } from './feedRoutes';
-import { holidayRoutes, lessonRoutes } from './officeRoutes';
+import { holidayRoutes } from './holidayRoutes';
+import { timetableImport } from './import';
+import { lessonRoutes } from './lessonRoutes';
 import { refileLessons } from './refile';
 import { studentRoutes } from './studentRoutes';
-import { timetableImport } from './import';
 
 export { lessonsDeleting } from './changes';
 export { scheduleExam, type ExamSitting } from './examLessons';
