@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { useUniwind } from 'uniwind';
 import { REGULAR_FONT } from '@/styles/fonts';
 import { useColor } from './useColor';
 
 const fonts = configureFonts({ config: { fontFamily: REGULAR_FONT, letterSpacing: 0 } });
 
-export function usePaperTheme(): MD3Theme {
+export function usePaperTheme(): typeof MD3LightTheme {
   const base = useUniwind().theme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const primary = useColor('accent');
   const surface = useColor('surface');
