@@ -60,7 +60,7 @@ export function AttendanceScreen() {
       action={
         <RoundButton
           variant="floating"
-          icon="document-attach"
+          icon="create"
           testID="new-excuse-button"
           label={t('attendance.explainAbsence')}
           onPress={() => router.push(`/excuse?semester=${semester ?? ''}`)}

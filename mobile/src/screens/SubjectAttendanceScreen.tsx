@@ -38,7 +38,7 @@ export function SubjectAttendanceScreen() {
       subtitle={
         subject &&
         dotted([
-          t('navigation.attendance'),
+          t('common.semester', { number: attendance.semester }),
           percent !== null && t('attendance.percentAttended', { percent }),
         ])
       }

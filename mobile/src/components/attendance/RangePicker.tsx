@@ -34,7 +34,7 @@ function RangeDay({
   const chosen = range !== undefined && range.from <= day && day <= range.to;
   const missed = absenceDays.includes(day);
   const allowed = isExcusableRange(day, day, today);
-  const ground = isEnd ? 'bg-brand' : chosen ? 'bg-accent/15' : '';
+  const ground = isEnd ? 'rounded-button bg-brand' : chosen ? 'bg-accent/15' : 'rounded-button';
   return (
     <Pressable
       role="checkbox"
@@ -43,7 +43,7 @@ function RangeDay({
       testID={`range-day-${day}`}
       disabled={!allowed}
       onPress={() => onChange(extendRange(range, day, today))}
-      className={`min-h-11 flex-1 items-center justify-center rounded-button border active:opacity-70 ${ground} ${day === today ? 'border-accent' : 'border-transparent'} ${allowed ? '' : 'opacity-40'}`}
+      className={`min-h-11 flex-1 items-center justify-center border active:opacity-70 ${ground} ${day === today ? 'border-accent' : 'border-transparent'} ${allowed ? '' : 'opacity-40'}`}
     >
       <AppText
         strong={isEnd || missed}
@@ -69,7 +69,7 @@ export function RangePicker(props: RangePickerProps) {
   const weeks = monthGrid(month);
   const count = absenceDays.filter((day) => range && range.from <= day && day <= range.to).length;
   return (
-    <Card className="gap-0.5 px-1 py-2">
+    <Card className="gap-0.5 px-1 py-2 max-[360px]:-mx-4">
       <View className="flex-row items-center">
         <AppText size="heading" className="flex-1 pl-3">
           {format.dayTitle(month, 'month')}

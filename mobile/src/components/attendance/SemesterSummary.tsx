@@ -13,7 +13,7 @@ export function SemesterSummary({ attendance }: Readonly<{ attendance: Attendanc
   const { t } = useTranslation();
   const { unexcusedHours: hours, limitHours: limit, attendedPercent, standing } = attendance;
   const hasMarks = attendance.subjects.some(({ records }) => records.length > 0);
-  const details = excusedAndLate(t, attendance);
+  const details = excusedAndLate(t, attendance).join('\n');
   return (
     <Card variant="brand" testID="attendance-summary" className="gap-3">
       <View className="flex-row flex-wrap items-center gap-4">

@@ -52,11 +52,10 @@ export function reasonText(t: TFunction, category?: ReasonCategory, text?: strin
   ]);
 }
 
-export const excusedAndLate = (t: TFunction, { excusedHours, timesLate }: AttendanceSums) =>
-  dotted([
-    excusedHours > 0 && t('attendance.excusedHours', { hours: excusedHours }),
-    timesLate > 0 && t('attendance.timesLate', { count: timesLate }),
-  ]);
+export const excusedAndLate = (t: TFunction, { excusedHours, timesLate }: AttendanceSums) => [
+  ...(excusedHours > 0 ? [t('attendance.excusedHours', { hours: excusedHours })] : []),
+  ...(timesLate > 0 ? [t('attendance.timesLate', { count: timesLate })] : []),
+];
 
 export function hoursText(t: TFunction, subject: SubjectAttendance): string {
   const { unexcusedHours: hours, classroomHours: total, excusedHours, records } = subject;
@@ -65,7 +64,11 @@ export function hoursText(t: TFunction, subject: SubjectAttendance): string {
   const some = total
     ? t('attendance.unexcusedOf', { hours, total })
     : t('attendance.unexcusedHours', { hours });
-  return dotted([hours > 0 ? some : none, excusedAndLate(t, subject)]);
+  // No line ends between a number and what it counts.
+  return dotted([hours > 0 ? some : none, ...excusedAndLate(t, subject)]).replace(
+    /(\d) (?!·)/g,
+    '$1\u00A0',
+  );
 }
 
 export function allowanceText(t: TFunction, subject: SubjectAttendance): string {
