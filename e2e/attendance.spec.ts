@@ -42,7 +42,7 @@ test('an absence is explained offline, sent once, accepted, and leaves the total
   await expect(row).toContainText('Not sent yet');
   await page.reload();
   await expect(row).toContainText('Not sent yet');
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await expect(page.getByTestId('offline-banner').filter({ visible: true })).toBeVisible();
 
   // The first reply is lost on its way back, so the app has to send the excuse again.
   const loseReply = (route) => route.fetch().then(() => route.abort());
@@ -91,12 +91,12 @@ test('marks and warnings show on the timetable, and all of it reads offline', as
 }) => {
   await signIn(page, uni, DEMO_STUDENT);
   await expect(page.getByTestId('timeline').getByTestId('lesson-mark')).toContainText('Present');
-  await page.goto(`${uni.url}/app/?day=2027-02-11`);
+  await page.goto(`${uni.url}/app/?day=2027-02-15`);
   await expect(page.getByTestId('lesson-risk').first()).toContainText('do not miss');
 
   await cutOffApi(page);
   await page.goto(`${uni.url}/app/attendance`);
-  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await expect(page.getByTestId('offline-banner').filter({ visible: true })).toBeVisible();
   const atRisk = page.getByTestId('attendance-subject').first();
   await expect(atRisk).toContainText(/Amaliy mexanika.*At risk/);
   await expectAccessible(page);

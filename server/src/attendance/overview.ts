@@ -3,10 +3,12 @@ import type { Attendance, Excuse } from '@portal/contract/attendance';
 import { dayOf } from '@portal/contract/time';
 import { attends, subjectById } from '../academics';
 import { isAnyOf } from '../platform/database/queries';
+import { found } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { lessonsOfStudent } from '../timetable';
-import { selectMarkedLessons, statementsOf } from './queries';
+import { selectMarkedLessons } from './queries';
 import { isCounted, rulesOf } from './rules';
+import { studentFactsOf } from './studentFacts';
 import { subjectRowsOf, type Ledger, type SubjectLesson } from './subjectRows';
 import { marks } from './tables';
 import { totalAttendance } from './totals';
@@ -18,9 +20,10 @@ async function withMarkedLessons(
   own: readonly SubjectLesson[],
   markedIds: ReadonlySet<string>,
 ): Promise<readonly SubjectLesson[]> {
+  const ownMarked = own.reduce((count, { lesson }) => count + Number(markedIds.has(lesson.id)), 0);
+  if (ownMarked === markedIds.size) return own;
   const strayIds = new Set(markedIds);
   for (const { lesson } of own) strayIds.delete(lesson.id);
-  if (strayIds.size === 0) return own;
   const strays = await selectMarkedLessons(
     db,
     and(eq(marks.studentId, studentId), isAnyOf(marks.lessonId, [...strayIds])),
@@ -32,17 +35,17 @@ async function withMarkedLessons(
 
 /** The ledger of every semester, and the student's place in their group. */
 async function loadLedger(portal: Portal, studentId: string) {
-  const statements = statementsOf(portal);
-  const given = { studentId, today: portal.clock.today() };
-  const [own, [marked], notPresent, excuses, enrolments, offered] = await Promise.all([
+  const [own, rows] = await Promise.all([
     lessonsOfStudent(portal, studentId),
-    statements.markedIds.execute(given),
-    statements.notPresent.execute(given),
-    statements.excuses.execute(given),
-    statements.enrolments.execute(given),
-    statements.offeredSubjects.execute(given),
+    studentFactsOf(portal).execute({ studentId, today: portal.clock.today() }),
   ]);
-  const markedIds = new Set(marked?.ids?.split(' '));
+  const facts = found(rows, 'student');
+  const { notPresent, excuses, offered, ownSemester, begunSemester } = facts;
+  const enrolments = facts.enrolments.map((enrolment) => ({
+    ...enrolment,
+    subject: offered.find(({ id }) => id === enrolment.subjectId) ?? null,
+  }));
+  const markedIds = new Set(facts.markedIds?.split(' '));
   const details = new Map(notPresent.map((mark) => [mark.lessonId, mark]));
   const lessons = await withMarkedLessons(portal, studentId, own, markedIds);
   const at = portal.clock.iso();
@@ -52,20 +55,22 @@ async function loadLedger(portal: Portal, studentId: string) {
     markOf: (id) => details.get(id) ?? (markedIds.has(id) ? 'present' : undefined),
     excuses,
   };
-  return { ledger, membership: enrolments.find(({ subject, endsAt }) => !subject && !endsAt) };
+  const groupId = enrolments.find(({ subjectId, endsAt }) => !subjectId && !endsAt)?.groupId;
+  return { ledger, groupId, ownSemester, begunSemester };
 }
 type Loaded = Awaited<ReturnType<typeof loadLedger>>;
 
 /** The latest that has begun in the student's group, by its dates or by its lessons. */
-function currentSemester({ ledger, membership }: Loaded, now: string): number {
-  const inGroup = ledger.lessons.filter(({ subject }) => subject.groupId === membership?.groupId);
+function currentSemester(loaded: Loaded, now: string): number {
+  const { ledger, groupId, ownSemester, begunSemester } = loaded;
+  const inGroup = ledger.lessons.filter(({ subject }) => subject.groupId === groupId);
   const begun = inGroup.reduce(
     (latest, { lesson, subject }) =>
       lesson.start <= now ? Math.max(latest, subject.semester) : latest,
-    membership?.begunSemester ?? 0,
+    begunSemester ?? 0,
   );
   const firstTaken = ledger.taken.map(({ semester }) => semester).sort((a, b) => a - b)[0];
-  return begun || (inGroup[0]?.subject.semester ?? membership?.ownSemester ?? firstTaken ?? 1);
+  return begun || (inGroup[0]?.subject.semester ?? ownSemester ?? firstTaken ?? 1);
 }
 
 /** Those of the semester's days. The current semester also has all that wait or were sent in it. */

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { MINUTE } from '@portal/contract/time';
 import { readSettings } from '../platform/config';
@@ -25,8 +26,14 @@ export const rulesOf = perPortal(({ config }): Rules => {
   };
 });
 
+/** The whole university shares a few thousand lesson times, so each is parsed once. */
+const instants = new LRUCache<string, number>({
+  max: 20_000,
+  memoMethod: (iso) => Date.parse(iso),
+});
+
 export function hoursOf({ start, end }: { start: string; end: string }, rules: Rules): number {
-  const minutes = (Date.parse(end) - Date.parse(start)) / MINUTE;
+  const minutes = (instants.memo(end) - instants.memo(start)) / MINUTE;
   return Math.max(1, Math.round(minutes / rules.hourMinutes));
 }
 

@@ -14,7 +14,6 @@ import type { Mark } from './tables';
 import type { SubjectRows } from './totals';
 
 const USUAL_LESSON_HOURS = 2;
-const EXCUSE_PRECEDENCE = ['accepted', 'waiting', 'rejected'] as const;
 
 export interface SubjectLesson {
   lesson: Pick<Lesson, 'id' | 'start' | 'end' | 'type' | 'status'>;
@@ -36,29 +35,30 @@ export interface Ledger {
 /** A lesson that was moved after it was marked stays covered by an excuse for its first day. */
 function excuseFor({ clock }: Portal, ledger: Ledger, lessonId: string, ...instants: string[]) {
   if (ledger.excuses.length === 0) return undefined;
-  const days = instants.map((instant) => dayOf(Date.parse(instant), clock.utcOffset));
+  const days = [...new Set(instants)].map((instant) => dayOf(Date.parse(instant), clock.utcOffset));
   const covering = ledger.excuses.filter((excuse) =>
     days.some((day) => excuseCovers(excuse, lessonId, day)),
   );
-  return EXCUSE_PRECEDENCE.flatMap((state) => covering.filter((each) => each.state === state))[0];
+  const inState = (state: Excuse['state']) => covering.find((each) => each.state === state);
+  return inState('accepted') ?? inState('waiting') ?? covering[0];
 }
 
 function recordOf(portal: Portal, ledger: Ledger, held: HeldLesson, mark: Mark): AttendanceRecord {
-  const { status, reason } = mark;
-  const reasonCategory = mark.reasonCategory ?? undefined;
-  if (status !== 'absent') {
-    const minutesLate = mark.minutesLate ?? undefined;
-    return { ...held, status, excused: false, reason, reasonCategory, minutesLate };
-  }
-  const excuse = excuseFor(portal, ledger, held.lessonId, held.start, mark.heldAt);
+  const { lessonId, start, type } = held;
+  const { status } = mark;
+  const isAbsent = status === 'absent';
+  const excuse = isAbsent ? excuseFor(portal, ledger, lessonId, start, mark.heldAt) : undefined;
   const accepted = excuse?.state === 'accepted' ? excuse : undefined;
   return {
-    ...held,
+    lessonId,
+    start,
+    type,
     hours: mark.hours ?? held.hours,
     status,
-    excused: Boolean(accepted ?? mark.excusedBy),
-    reason: reason ?? (accepted?.text || null),
-    reasonCategory: reasonCategory ?? accepted?.category,
+    excused: isAbsent && Boolean(accepted ?? mark.excusedBy),
+    reason: mark.reason ?? (accepted?.text || null),
+    reasonCategory: mark.reasonCategory ?? accepted?.category,
+    minutesLate: mark.minutesLate ?? undefined,
     excuseId: excuse?.id,
   };
 }
@@ -92,7 +92,10 @@ function rowsOfSubject(portal: Portal, ledger: Ledger, lessons: readonly Subject
 /** A subject is one across the groups in which the student has taken it, so hours carry over. */
 export function subjectRowsOf(portal: Portal, ledger: Ledger): SubjectRows[] {
   const lessonsByKey = groupBy(ledger.lessons, ({ subject }) => subject.key);
-  const latestFirst = [...ledger.taken, ...ledger.lessons.map(({ subject }) => subject).reverse()];
+  const latestFirst = new Set([
+    ...ledger.taken,
+    ...ledger.lessons.map(({ subject }) => subject).reverse(),
+  ]);
   return [...groupBy(latestFirst, ({ key }) => key)].map(([key, versions]) => {
     const { id, name } = versions[0] as Subject;
     return {

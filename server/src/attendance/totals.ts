@@ -1,9 +1,4 @@
-import type {
-  Attendance,
-  AttendanceRecord,
-  AttendanceSums,
-  SubjectAttendance,
-} from '@portal/contract/attendance';
+import type { Attendance, AttendanceSums, SubjectAttendance } from '@portal/contract/attendance';
 import type { Rules } from './rules';
 
 /** A student with this share of the semester's limit is near it. */
@@ -18,12 +13,15 @@ export type SubjectRows = Pick<
 };
 
 function sumsOf(subjects: readonly SubjectRows[]): AttendanceSums {
-  const records = subjects.flatMap((subject) => subject.records);
-  const hoursWhere = (counts: (record: AttendanceRecord) => boolean) =>
-    records.reduce((hours, record) => (counts(record) ? hours + record.hours : hours), 0);
-  const attendedHours = hoursWhere(({ status }) => status !== 'absent');
-  const excusedHours = hoursWhere(({ status, excused }) => status === 'absent' && excused);
-  const unexcusedHours = hoursWhere(({ status, excused }) => status === 'absent' && !excused);
+  let [attendedHours, excusedHours, unexcusedHours, timesLate] = [0, 0, 0, 0];
+  for (const { records } of subjects) {
+    for (const { status, excused, hours } of records) {
+      if (status !== 'absent') attendedHours += hours;
+      else if (excused) excusedHours += hours;
+      else unexcusedHours += hours;
+      if (status === 'late') timesLate++;
+    }
+  }
   const missedHours = excusedHours + unexcusedHours;
   // Where only absences have been entered, 0% would be a falsehood.
   const measurable =
@@ -33,7 +31,7 @@ function sumsOf(subjects: readonly SubjectRows[]): AttendanceSums {
     attendedHours,
     excusedHours,
     unexcusedHours,
-    timesLate: records.filter(({ status }) => status === 'late').length,
+    timesLate,
     attendedPercent: measurable ? Math.min(percent, missedHours > 0 ? 99 : 100) : null,
   };
 }
