@@ -67,6 +67,28 @@ test('acceptance 08: three checks with a covered camera lock the exam', async ({
   expect(await report()).toMatchObject({ locked: true });
 });
 
+test('an exam shows on the schedule as barred once absences bar its subject', async ({
+  page,
+  uni,
+}) => {
+  const student = await uni.addStudent();
+  const { studentNo, group } = student;
+  await uni.addLessons(group, [{ date: '2027-02-08' }]);
+  const subject = { group, subject: 'Algebra' };
+  await ok(uni.importFile('subjects', [{ ...subject, semester: 1, classroomHours: 8 }]));
+  await ok(
+    uni.importFile('exams', [{ ...subject, date: '2027-02-11', start: '09:00', end: '11:00' }]),
+  );
+  await signIn(page, uni, student, '/exams');
+  await expect(page.getByTestId('exam-state')).toContainText('In 1 day');
+  await ok(
+    uni.importFile('attendance', [
+      { studentNo, date: '2027-02-08', start: '10:00', status: 'absent' },
+    ]),
+  );
+  await expect(page.getByText('Barred by absences')).toBeVisible();
+});
+
 test('acceptance 09: the watermark lies over the whole exam', async ({ page, uni }) => {
   const { student, id, report } = await candidate(uni, PHOTO.stranger);
   await installCamera(page, { right: POSED.right, left: POSED.left, straight: POSED.straight });

@@ -36,7 +36,7 @@ export const examSchema = z.object({
   /** From 0 to 100, once released. */
   result: z.number().nullable(),
   state: z.enum(EXAM_STATES),
-  /** What keeps the student from starting. */
+  /** What keeps the student from starting. The list leaves `barred` to `/attendance`. */
   obstacle: z.enum(['barred', 'locked', 'noPhoto']).nullable(),
   checksLeft: z.number().int(),
   /** The attempt, at `/tests/:id`, once the face check has been passed. */
@@ -70,6 +70,14 @@ export const examEventSchema = z.object({
   at: instantInputSchema,
 });
 export type ExamEvent = z.infer<typeof examEventSchema>;
+
+/** Whether the exam is still to be sat, or being sat. */
+export const isAhead = (state: ExamState): boolean =>
+  state === 'scheduled' || state === 'open' || state === 'inProgress';
+
+/** A retake is the way back for a barred student, and a mock exam counts for nothing. */
+export const canBeBarred = ({ isRetake, isMock, testId, state }: Exam): boolean =>
+  !isRetake && !isMock && !testId && isAhead(state);
 
 type Timed = Pick<Exam, 'startsAt' | 'closesAt' | 'isOnline' | 'isMock'>;
 

@@ -4,9 +4,8 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ExamOverview } from '@/components/exams/ExamOverview';
 import { ExamSession } from '@/components/exams/ExamSession';
 import { Screen } from '@/components/Screen';
-import { useCachedRead } from '@/hooks/useCachedRead';
+import { useExams } from '@/hooks/useExams';
 import { examGuard } from '@/services/examGuard';
-import { examsRead } from '@/store/reads/exams';
 
 function deviceFaultOf(demo: boolean) {
   if (examGuard.device().rooted) return 'rooted_device';
@@ -17,7 +16,7 @@ export function ExamScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const focused = useIsFocused();
-  const read = useCachedRead(examsRead);
+  const read = useExams();
   const exam = read.data?.exams.find((each) => each.id === id);
   if (!read.data || !exam) {
     return (

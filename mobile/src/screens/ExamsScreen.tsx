@@ -5,14 +5,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { ExamFacts } from '@/components/exams/ExamFacts';
 import { ListRow } from '@/components/ListRow';
 import { ListScreen } from '@/components/ListScreen';
-import { useCachedRead } from '@/hooks/useCachedRead';
+import { useExams } from '@/hooks/useExams';
 import { useNow } from '@/hooks/useNow';
-import { examsRead } from '@/store/reads/exams';
 import { inScheduleOrder } from '@/utils/exams';
 
 export function ExamsScreen() {
   const { t } = useTranslation();
-  const read = useCachedRead(examsRead);
+  const read = useExams();
   const now = useNow();
   return (
     <ListScreen

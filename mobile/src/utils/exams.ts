@@ -1,12 +1,8 @@
-import { stateByClock, type Exam, type ExamState } from '@portal/contract/exams';
-
-const AHEAD: readonly ExamState[] = ['scheduled', 'open', 'inProgress'];
+import { isAhead, stateByClock, type Exam, type ExamState } from '@portal/contract/exams';
 
 /** The copy's state, brought up to date where only the clock decides it. */
 export const stateAt = (exam: Exam, now: number): ExamState =>
-  !exam.testId && AHEAD.includes(exam.state) ? stateByClock(exam, now) : exam.state;
-
-export const isAhead = (state: ExamState): boolean => AHEAD.includes(state);
+  !exam.testId && isAhead(exam.state) ? stateByClock(exam, now) : exam.state;
 
 /** Those ahead, soonest first, then the rest, latest first. */
 export function inScheduleOrder(exams: readonly Exam[], now: number): Exam[] {

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { isAhead } from '@portal/contract/exams';
 import { subjectById } from '../academics';
 import { gradesOfStudent, setGrades } from '../grades';
 import { tellStudents } from '../live';
@@ -74,7 +75,7 @@ export async function releaseResults(portal: Portal, tx: Tx, exam: StoredExam): 
   const now = portal.clock.now();
   const everyone = await standingsAt(tx, exam);
   for (const standing of everyone.values()) {
-    if (['scheduled', 'open', 'inProgress'].includes(stateOf(standing, now))) {
+    if (isAhead(stateOf(standing, now))) {
       throw conflict('exam_running', 'Some of its students can still sit it.');
     }
     if (standing.attempt?.state !== 'inProgress') continue;

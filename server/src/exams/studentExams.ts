@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { FAILURES_THAT_LOCK, type Exam } from '@portal/contract/exams';
+import { canBeBarred, FAILURES_THAT_LOCK, isAhead, type Exam } from '@portal/contract/exams';
 import { attends, enrolmentsOfStudents, subjects, type Subject } from '../academics';
 import { isBarred } from '../attendance';
 import { hasUsablePhoto } from '../faces';
@@ -49,20 +49,15 @@ async function rowsOf(portal: Portal, studentId: string): Promise<Row[]> {
   );
 }
 
-async function obstacleOf(portal: Portal, studentId: string, row: Row): Promise<Exam['obstacle']> {
-  const { exam, sitting, hasPhoto } = row;
-  // A retake is the way back for a barred student, and a mock exam counts for nothing.
-  const canBar = !exam.isRetake && exam.mockUntil === null;
-  if (canBar && (await isBarred(portal, studentId, exam.subjectId))) return 'barred';
+function obstacleOf({ exam, sitting, hasPhoto }: Row): Exam['obstacle'] {
   if (isLocked(sitting)) return 'locked';
   return exam.questionSetId !== null && !hasPhoto ? 'noPhoto' : null;
 }
 
-async function asSeenBy(portal: Portal, studentId: string, row: Row): Promise<Exam> {
+function asSeen(portal: Portal, row: Row): Exam {
   const { exam, subject, sitting } = row;
   const state = stateOf(row, portal.clock.now());
   const testId = sitting?.testId ?? null;
-  const isAhead = !testId && ['scheduled', 'open', 'inProgress'].includes(state);
   return {
     id: exam.id,
     subjectId: subject.id,
@@ -73,7 +68,7 @@ async function asSeenBy(portal: Portal, studentId: string, row: Row): Promise<Ex
     ...timingOf(row),
     state,
     result: state === 'graded' ? scoreOf(row) : null,
-    obstacle: isAhead ? await obstacleOf(portal, studentId, row) : null,
+    obstacle: !testId && isAhead(state) ? obstacleOf(row) : null,
     checksLeft: Math.max(0, FAILURES_THAT_LOCK - (sitting?.failures ?? 0)),
     testId,
     pausedUntil: (state === 'inProgress' && sitting?.pausedUntil) || null,
@@ -81,16 +76,14 @@ async function asSeenBy(portal: Portal, studentId: string, row: Row): Promise<Ex
   };
 }
 
-export async function examsOfStudent(portal: Portal, studentId: string): Promise<Exam[]> {
-  const list: Exam[] = [];
-  for (const row of await rowsOf(portal, studentId)) {
-    list.push(await asSeenBy(portal, studentId, row));
-  }
-  return list;
-}
+/** Leaves bars by attendance out, since each takes a reckoning of the whole semester. */
+export const examsOfStudent = async (portal: Portal, studentId: string): Promise<Exam[]> =>
+  (await rowsOf(portal, studentId)).map((row) => asSeen(portal, row));
 
 /** The exam, or a 404 unless it is the student's. */
 export async function examOfStudent(portal: Portal, studentId: string, id: string): Promise<Exam> {
-  const rows = (await rowsOf(portal, studentId)).filter(({ exam }) => exam.id === id);
-  return asSeenBy(portal, studentId, found(rows, 'exam'));
+  const own = (await examsOfStudent(portal, studentId)).filter((each) => each.id === id);
+  const exam = found(own, 'exam');
+  const barred = canBeBarred(exam) && (await isBarred(portal, studentId, exam.subjectId));
+  return barred ? { ...exam, obstacle: 'barred' } : exam;
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Exam, ExamState } from '@portal/contract/exams';
+import { isAhead, type Exam, type ExamState } from '@portal/contract/exams';
 import { SECOND } from '@portal/contract/time';
 import { useFormat } from '@/hooks/useFormat';
-import { isAhead, stateAt } from '@/utils/exams';
+import { stateAt } from '@/utils/exams';
 import { AppText } from '../AppText';
 import { StatusBadge, type Status } from '../StatusBadge';
 
@@ -30,7 +30,7 @@ export function ExamFacts({ exam, now }: Readonly<{ exam: Exam; now: number }>) 
   const length = exam.durationSec * SECOND;
   const when = exam.isMock
     ? t('exams.until', { when: format.moment(exam.closesAt) })
-    : `${format.dayTitle(format.dayOf(start))}, ${format.timeSpan(start, start + length)}`;
+    : `${format.dayTitle(format.dayOf(start))}\n${format.timeSpan(start, start + length)}`;
   const details = [
     exam.isMock && t('exams.mock'),
     exam.isRetake && t('exams.retake'),

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { opensAt, type Exam, type ExamList } from '@portal/contract/exams';
+import { isAhead, opensAt, type Exam, type ExamList } from '@portal/contract/exams';
 import { SECOND } from '@portal/contract/time';
 import type { CachedRead } from '@/hooks/useCachedRead';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { examJudge } from '@/services/faceCheck';
-import { isAhead, stateAt } from '@/utils/exams';
+import { stateAt } from '@/utils/exams';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
