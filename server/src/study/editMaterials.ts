@@ -3,7 +3,7 @@ import { newId } from '../platform/database/columns';
 import { isAnyOf, writeRows } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
 import { invalid } from '../platform/errors';
-import { AUDIO_TYPES, keepFiles, VIDEO_TYPES } from '../uploads';
+import { AUDIO_TYPES, keepFiles, releaseFiles, VIDEO_TYPES } from '../uploads';
 import type { MaterialInput } from './schemas';
 import { materials, topicFiles } from './tables';
 
@@ -17,11 +17,18 @@ const FILE_TYPES: Partial<Record<MaterialInput['kind'], readonly string[]>> = {
   audio: [...AUDIO_TYPES, ...VIDEO_TYPES],
 };
 
+const holderOf = (topicId: string) => `topic ${topicId}`;
+
+export async function releaseTopicFiles(tx: Tx, topicId: string): Promise<void> {
+  const held = await tx.delete(topicFiles).where(eq(topicFiles.topicId, topicId)).returning();
+  await releaseFiles(tx, held.map(({ url }) => url), holderOf(topicId));
+}
+
 /** Claims the stored files that a material uses, and returns their addresses. */
-async function claimFiles(tx: Tx, material: MaterialInput): Promise<string[]> {
+async function claimFiles(tx: Tx, topicId: string, material: MaterialInput): Promise<string[]> {
   if (material.kind === 'youtube') return [];
   const urls = material.kind === 'lecture' ? material.body.match(STORED_FILE) : [material.url];
-  const files = await keepFiles(tx, null, urls ?? []);
+  const files = await keepFiles(tx, null, urls ?? [], holderOf(topicId));
   const misfit = files.find(({ mime }) => FILE_TYPES[material.kind]?.includes(mime) === false);
   if (misfit) {
     throw invalid(
@@ -46,6 +53,7 @@ export async function replaceMaterials(tx: Tx, topicId: string, given: readonly 
     }
   }
 
+  await releaseTopicFiles(tx, topicId);
   const rows = [];
   const urls = new Set<string>();
   for (const [order, material] of given.entries()) {
@@ -54,7 +62,7 @@ export async function replaceMaterials(tx: Tx, topicId: string, given: readonly 
     );
     const materialId = material.id ?? namesake?.id ?? newId();
     unclaimed.delete(materialId);
-    const files = await claimFiles(tx, material);
+    const files = await claimFiles(tx, topicId, material);
     files.forEach((url) => urls.add(url));
     const address = FILE_TYPES[material.kind] && { url: files[0] as string };
     const blank = { url: '', body: '', durationSec: null };
@@ -65,7 +73,6 @@ export async function replaceMaterials(tx: Tx, topicId: string, given: readonly 
   await writeRows(tx, materials, rows, {
     onConflict: { key: ['id'], update: ['order', 'kind', 'title', 'url', 'body', 'durationSec'] },
   });
-  await tx.delete(topicFiles).where(eq(topicFiles.topicId, topicId));
   await writeRows(
     tx,
     topicFiles,

@@ -7,7 +7,7 @@ import type { Db, Tx } from '../platform/database/types';
 import { found, invalid } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { questionsOfSet, saveQuestionSet } from '../quizzes';
-import { replaceMaterials } from './editMaterials';
+import { releaseTopicFiles, replaceMaterials } from './editMaterials';
 import { MAX_TOPICS, type TopicChange } from './schemas';
 import { materials, topics, topicTests } from './tables';
 
@@ -101,6 +101,7 @@ export async function changeTopic(portal: Portal, tx: Tx, id: string, change: To
 export async function removeTopic(portal: Portal, tx: Tx, id: string): Promise<void> {
   const { subjectId } = await topicById(tx, id);
   await editPath(portal, tx, subjectId, (path) => path.filter((topic) => topic.id !== id));
+  await releaseTopicFiles(tx, id);
   await tx.delete(topics).where(eq(topics.id, id));
 }
 

@@ -15,7 +15,12 @@ import { uploads, type Upload } from './tables';
 const URL_PREFIX = '/uploads/';
 const MAX_NAME_LENGTH = 150;
 const ABANDONED_AFTER = 7 * DAY;
+/** Stands for every claim that names no holder. */
+const SOME_RECORD = 'record';
 const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
+
+const isLoose = sql`${uploads.holders} = '{}'`;
+const holdersBut = (holder: string) => sql`array_remove(${uploads.holders}, ${holder}::text)`;
 
 export const urlOf = (id: string) => `${URL_PREFIX}${id}`;
 export const uploadIdOf = (url: string) => url.replace(URL_PREFIX, '');
@@ -50,7 +55,7 @@ export async function saveFile(portal: Portal, file: NewFile): Promise<StoredFil
   const { ownerId } = file;
   const createdAt = portal.clock.iso();
   // The record comes first, so that the clean-up also finds what a crash leaves half written.
-  const draft = { id, ownerId, name: '', mime: '', sizeBytes: 0, kept: false, createdAt };
+  const draft = { id, ownerId, name: '', mime: '', sizeBytes: 0, holders: [], createdAt };
   await portal.db.insert(uploads).values(draft);
   try {
     const sizeBytes = await portal.files.write(id, file.content);
@@ -69,13 +74,16 @@ export async function saveFile(portal: Portal, file: NewFile): Promise<StoredFil
   }
 }
 
-/** Claims files for a record, in the order given. Each must be the owner's (null: the office's). */
-export async function keepFiles(tx: Tx, ownerId: string | null, urls: readonly string[]) {
+/**
+ * Claims files for a record, in the order given. Each must be the owner's (null: the office's).
+ * A record that may share a file with others and later release it names itself as `holder`.
+ */
+export async function keepFiles(tx: Tx, ownerId: string | null, urls: readonly string[], holder = SOME_RECORD) {
   const ids = [...new Set(urls)].map(uploadIdOf);
   const owned = ownerId === null ? isNull(uploads.ownerId) : eq(uploads.ownerId, ownerId);
   const rows = await tx
     .update(uploads)
-    .set({ kept: true })
+    .set({ holders: sql`array_append(${holdersBut(holder)}, ${holder}::text)` })
     .where(and(isAnyOf(uploads.id, ids), owned))
     .returning();
   return ids.map((id) => {
@@ -85,11 +93,11 @@ export async function keepFiles(tx: Tx, ownerId: string | null, urls: readonly s
   });
 }
 
-/** Hands files that no record uses any more to the clean-up. */
-export async function releaseFiles(tx: Tx, urls: readonly string[]): Promise<void> {
+/** Gives up a claim. The clean-up takes the files that nobody else holds. */
+export async function releaseFiles(tx: Tx, urls: readonly string[], holder = SOME_RECORD) {
   await tx
     .update(uploads)
-    .set({ kept: false })
+    .set({ holders: holdersBut(holder) })
     .where(isAnyOf(uploads.id, urls.map(uploadIdOf)));
 }
 
@@ -97,7 +105,7 @@ export async function looseBytesOf(db: Db, ownerId: string): Promise<number> {
   const [loose] = await db
     .select({ bytes: sql`coalesce(sum(${uploads.sizeBytes}), 0)`.mapWith(Number) })
     .from(uploads)
-    .where(and(eq(uploads.ownerId, ownerId), sql`not ${uploads.kept}`));
+    .where(and(eq(uploads.ownerId, ownerId), isLoose));
   return loose?.bytes ?? 0;
 }
 
@@ -105,7 +113,7 @@ export async function removeAbandonedFiles({ db, clock, files }: Portal): Promis
   const removed = await db
     .delete(uploads)
     .where(
-      and(sql`not ${uploads.kept}`, lt(uploads.createdAt, toIso(clock.now() - ABANDONED_AFTER))),
+      and(isLoose, lt(uploads.createdAt, toIso(clock.now() - ABANDONED_AFTER))),
     )
     .returning({ id: uploads.id });
   for (const { id } of removed) await files.remove(id);

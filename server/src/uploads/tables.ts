@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { students } from '../academics';
 import { instant, primaryId } from '../platform/database/columns';
 
@@ -12,14 +12,14 @@ export const uploads = pgTable(
     name: text().notNull(),
     mime: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
-    /** Whether a record uses it. Others are deleted after a while. */
-    kept: boolean().notNull().default(false),
+    /** Who has claimed it. A file that nobody holds is deleted after a while. */
+    holders: text().array().notNull().default([]),
     createdAt: instant().notNull(),
   },
   (table) => [
     index('uploads_loose')
       .on(table.ownerId)
-      .where(sql`not ${table.kept}`),
+      .where(sql`${table.holders} = '{}'`),
   ],
 );
 export type Upload = typeof uploads.$inferSelect;

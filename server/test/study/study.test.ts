@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { youtubeIdOf } from '@portal/contract/study';
+import { DAY } from '@portal/contract/time';
 import { drawHandout, drawOscillation, drawTones } from '../../src/demo/studyContent/media';
+import { keepFiles, uploadIdOf } from '../../src/uploads';
 import { ok, startUniversity } from '../support/server';
 
 const uni = await startUniversity();
@@ -224,4 +227,23 @@ describe('the office', () => {
     await ok(office.post(`/office/subjects/${Algebr.id}/merge`, { into: subject.id }));
     expect((await path()).topics.map(({ title }) => title)).toEqual(['A1', 'A2', 'B1']);
   });
+});
+
+test('a file that a topic gives up is deleted, unless something else holds it', async () => {
+  const sheet = await drawHandout([['Sheet', 'Text']]);
+  const urls = await Promise.all([1, 2, 3, 4, 5].map(() => upload(sheet)));
+  const [deleted, replaced, inOtherTopic, inOtherRecord, retained] = urls;
+  const holding = (...held) => ({ materials: held.map((url) => ({ kind: 'pdf', title: url, url })) });
+  const { topics } = await enrol(
+    holding(deleted, inOtherTopic, inOtherRecord),
+    holding(replaced, retained),
+    holding(inOtherTopic),
+  );
+  await uni.portal.transaction((tx) => keepFiles(tx, null, [inOtherRecord]));
+  await ok(office.delete(`/office/topics/${topics[0].id}`));
+  await ok(office.patch(`/office/topics/${topics[1].id}`, holding(retained)));
+  uni.setTime(uni.portal.clock.now() + 8 * DAY);
+  await uni.portal.jobs.run('remove abandoned files');
+  const onDisk = urls.filter((url) => existsSync(uni.portal.files.pathOf(uploadIdOf(url))));
+  expect(onDisk).toEqual([inOtherTopic, inOtherRecord, retained]);
 });
