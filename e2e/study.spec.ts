@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { drawHandout, drawOscillation, drawTones } from '../server/src/demo/studyContent/media';
-import { OSCILLATION_VIDEO } from '../server/src/demo/studyContent/video';
 import { cutOffApi, expect, expectAccessible, ok, signIn, test } from './support/fixtures';
+
+// Not the demo's MP4, since some builds of Chromium have no H.264.
+const OSCILLATION_VIDEO = readFileSync(new URL('./support/oscillation.webm', import.meta.url));
 
 const question = (text, ...right) => ({
   text,
