@@ -2,6 +2,7 @@ import { useAssignmentErrands } from '@/hooks/useAssignmentErrands';
 import { useAttendanceErrands } from '@/hooks/useAttendance';
 import { useChatErrands } from '@/hooks/useChatErrands';
 import { useLessonReminders } from '@/hooks/useLessonReminders';
+import { useOfflineCopies } from '@/hooks/useOfflineCopies';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useQuizErrands } from '@/hooks/useQuizErrands';
 import { useServerLink } from '@/hooks/useServerLink';
@@ -17,6 +18,7 @@ export function Errands() {
   useChatErrands();
   useQuizErrands();
   useStudentIdErrands();
+  useOfflineCopies();
   // Last, since it starts the outbox, whose kinds the others describe.
   useServerLink();
   return null;
