@@ -123,6 +123,14 @@ test('a background refresh shows each new notification once', async () => {
   expect(scheduled()).toEqual([]);
 });
 
+test('a session that the server ends while the app is closed leaves no alarm behind', async () => {
+  served.lessons = [lessonAt('2027-02-09 10:00')];
+  await catchUp();
+  network.answer = () => [401, { code: 'unauthorized', message: '' }];
+  await expect(catchUp()).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(scheduled()).toEqual([]);
+});
+
 test('a tapped message opens its target, and sign-out cancels everything', async () => {
   let emit;
   const gateway = {

@@ -1,15 +1,7 @@
 import { useEffect } from 'react';
-import { alarms } from '@/services/alarms';
-import { setReminders, syncAlarms } from '@/services/reminders';
+import { askForAlarms, setReminders } from '@/services/reminders';
 import type { ReminderSource } from '@/store/reminders';
 import type { Reminder } from '@/utils/reminders';
-
-/** The system's question is put only once there is something to remind of. */
-async function askIfNeverAsked() {
-  if ((await alarms.permission()) !== 'undetermined') return;
-  await alarms.askPermission();
-  await syncAlarms();
-}
 
 /** Hands one source's reminders to the scheduler. Undefined means that they are not known yet. */
 export function useReminders(source: ReminderSource, reminders: Reminder[] | undefined): void {
@@ -17,8 +9,9 @@ export function useReminders(source: ReminderSource, reminders: Reminder[] | und
     if (reminders) void setReminders(source, reminders);
   }, [source, reminders]);
 
+  // The system's question is put only once there is something to remind of.
   const hasAny = Boolean(reminders?.length);
   useEffect(() => {
-    if (hasAny) askIfNeverAsked().catch(() => {});
+    if (hasAny) askForAlarms().catch(() => {});
   }, [hasAny]);
 }

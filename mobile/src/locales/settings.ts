@@ -13,6 +13,7 @@ export const settings = defineStrings({
     deadlineHint: 'A second reminder comes one hour before.',
     off: 'Off',
     denied: 'Notifications are off, so reminders show only in the feed.',
+    allow: 'Turn notifications on',
     unavailable: 'In a browser, reminders show only in the feed.',
     exactAlarms: 'Android may deliver reminders late unless “Alarms & reminders” is allowed.',
     calendar: {
@@ -47,6 +48,7 @@ export const settings = defineStrings({
     deadlineHint: 'Второе напоминание придёт за час до срока.',
     off: 'Выкл.',
     denied: 'Уведомления выключены: напоминания видны только в ленте.',
+    allow: 'Включить уведомления',
     unavailable: 'В браузере напоминания видны только в ленте.',
     exactAlarms: 'Без разрешения «Будильники и напоминания» Android может задерживать напоминания.',
     calendar: {
@@ -81,6 +83,7 @@ export const settings = defineStrings({
     deadlineHint: 'Ikkinchi eslatma bir soat oldin keladi.',
     off: 'Oʻchiq',
     denied: 'Bildirishnomalar oʻchiq: eslatmalar faqat roʻyxatda koʻrinadi.',
+    allow: 'Bildirishnomalarni yoqish',
     unavailable: 'Brauzerda eslatmalar faqat bildirishnomalar roʻyxatida koʻrinadi.',
     exactAlarms:
       '«Signal va eslatmalar»ga ruxsat boʻlmasa, Android eslatmalarni kechiktirishi mumkin.',

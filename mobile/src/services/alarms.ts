@@ -17,8 +17,11 @@ export async function ensureChannel(): Promise<void> {
   });
 }
 
-const statusOf = ({ status }: Notifications.NotificationPermissionsStatus) =>
-  status as string as AlarmPermission;
+/** Android 13 and later report `denied` before the student has ever been asked. */
+const statusOf = ({ status, canAskAgain }: Notifications.NotificationPermissionsStatus) => {
+  const given = status as string as AlarmPermission;
+  return given === 'denied' && canAskAgain ? 'undetermined' : given;
+};
 
 const openExactAlarmSettings = () =>
   startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {

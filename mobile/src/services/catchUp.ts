@@ -10,15 +10,12 @@ import { alarms } from './alarms';
 import { boot } from './boot';
 import { clock } from './clock';
 import { selectLocale } from './preferences';
-import { setReminders } from './reminders';
+import { setReminders, syncAlarms } from './reminders';
 import { currentSession } from './session';
 
 const MAX_SHOWN_AT_ONCE = 5;
 
-/** What a closed app does when the system wakes it: follow changes, and show what is new. */
-export async function catchUp(): Promise<void> {
-  await boot();
-  if (!currentSession()) return;
+async function followChanges(): Promise<void> {
   const timetable = await store.dispatch(refreshCopy(timetableRead));
   const schedule = scheduleOf(timetable, clock.utcOffset());
   const lead = store.getState().settings.lessonReminderMinutes;
@@ -33,5 +30,16 @@ export async function catchUp(): Promise<void> {
   const news = notifications.filter(({ id, read }) => !read && !seen.has(id));
   for (const notice of news.slice(0, MAX_SHOWN_AT_ONCE)) {
     await alarms.set({ ...notice, key: `notice ${notice.id}` });
+  }
+}
+
+/** What a closed app does when the system wakes it: follow changes, and show what is new. */
+export async function catchUp(): Promise<void> {
+  await boot();
+  try {
+    if (currentSession()) await followChanges();
+  } finally {
+    // Offline, fired alarms still leave places to fill. After a session's end, none may stay.
+    await syncAlarms();
   }
 }

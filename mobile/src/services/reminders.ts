@@ -39,6 +39,13 @@ async function matchPlan(afresh: boolean) {
 export const syncAlarms = (afresh = false): Promise<void> =>
   (turn = turn.then(() => matchPlan(afresh)).catch(() => {}));
 
+/** Puts the system's question, unless it has been answered for good. */
+export async function askForAlarms(): Promise<void> {
+  if ((await alarms.permission()) !== 'undetermined') return;
+  await alarms.askPermission();
+  await syncAlarms();
+}
+
 async function change(values: Partial<ReminderState>): Promise<void> {
   const studentId = currentSession()?.studentId;
   if (!studentId) return;
