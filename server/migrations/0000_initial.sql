@@ -395,7 +395,7 @@ CREATE TABLE "uploads" (
 	"name" text NOT NULL,
 	"mime" text NOT NULL,
 	"size_bytes" bigint NOT NULL,
-	"kept" boolean DEFAULT false NOT NULL,
+	"holders" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -478,4 +478,4 @@ CREATE INDEX "topics_subject_id_index" ON "topics" USING btree ("subject_id");--
 CREATE INDEX "lessons_group_id_start_index" ON "lessons" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "lessons_start_index" ON "lessons" USING btree ("start");--> statement-breakpoint
 CREATE UNIQUE INDEX "lessons_exam_id_index" ON "lessons" USING btree ("exam_id") WHERE exam_id is not null;--> statement-breakpoint
-CREATE INDEX "uploads_loose" ON "uploads" USING btree ("owner_id") WHERE not "uploads"."kept";
+CREATE INDEX "uploads_loose" ON "uploads" USING btree ("owner_id") WHERE "uploads"."holders" = '{}';

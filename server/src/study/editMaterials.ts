@@ -21,7 +21,11 @@ const holderOf = (topicId: string) => `topic ${topicId}`;
 
 export async function releaseTopicFiles(tx: Tx, topicId: string): Promise<void> {
   const held = await tx.delete(topicFiles).where(eq(topicFiles.topicId, topicId)).returning();
-  await releaseFiles(tx, held.map(({ url }) => url), holderOf(topicId));
+  await releaseFiles(
+    tx,
+    held.map(({ url }) => url),
+    holderOf(topicId),
+  );
 }
 
 /** Claims the stored files that a material uses, and returns their addresses. */

@@ -78,7 +78,12 @@ export async function saveFile(portal: Portal, file: NewFile): Promise<StoredFil
  * Claims files for a record, in the order given. Each must be the owner's (null: the office's).
  * A record that may share a file with others and later release it names itself as `holder`.
  */
-export async function keepFiles(tx: Tx, ownerId: string | null, urls: readonly string[], holder = SOME_RECORD) {
+export async function keepFiles(
+  tx: Tx,
+  ownerId: string | null,
+  urls: readonly string[],
+  holder = SOME_RECORD,
+) {
   const ids = [...new Set(urls)].map(uploadIdOf);
   const owned = ownerId === null ? isNull(uploads.ownerId) : eq(uploads.ownerId, ownerId);
   const rows = await tx
@@ -112,9 +117,7 @@ export async function looseBytesOf(db: Db, ownerId: string): Promise<number> {
 export async function removeAbandonedFiles({ db, clock, files }: Portal): Promise<void> {
   const removed = await db
     .delete(uploads)
-    .where(
-      and(isLoose, lt(uploads.createdAt, toIso(clock.now() - ABANDONED_AFTER))),
-    )
+    .where(and(isLoose, lt(uploads.createdAt, toIso(clock.now() - ABANDONED_AFTER))))
     .returning({ id: uploads.id });
   for (const { id } of removed) await files.remove(id);
 }

@@ -233,7 +233,9 @@ test('a file that a topic gives up is deleted, unless something else holds it', 
   const sheet = await drawHandout([['Sheet', 'Text']]);
   const urls = await Promise.all([1, 2, 3, 4, 5].map(() => upload(sheet)));
   const [deleted, replaced, inOtherTopic, inOtherRecord, retained] = urls;
-  const holding = (...held) => ({ materials: held.map((url) => ({ kind: 'pdf', title: url, url })) });
+  const holding = (...held) => ({
+    materials: held.map((url) => ({ kind: 'pdf', title: url, url })),
+  });
   const { topics } = await enrol(
     holding(deleted, inOtherTopic, inOtherRecord),
     holding(replaced, retained),
