@@ -1,5 +1,6 @@
 import { academicsFeature } from './academics';
 import { accountsFeature } from './accounts';
+import { announcementsFeature } from './announcements';
 import { assignmentsFeature } from './assignments';
 import { attendanceFeature } from './attendance';
 import { chatFeature } from './chat';
@@ -32,6 +33,7 @@ export const FEATURES: readonly Feature[] = [
   gradesFeature,
   assignmentsFeature,
   chatFeature,
+  announcementsFeature,
   paymentsFeature,
   retakesFeature,
   studentIdFeature,

@@ -1,2 +1,3 @@
 export { notify, type Notice } from './notify';
 export { notificationsFeature } from './routes';
+export { excerpt, inEveryLanguage } from './wording';

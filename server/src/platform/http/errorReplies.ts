@@ -26,7 +26,7 @@ function describeValidation({ validation = [], validationContext }: FastifyError
     .join('; ');
 }
 
-function toRefusal(error: FastifyError): PortalError {
+export function toRefusal(error: FastifyError): PortalError {
   if (error instanceof PortalError) return error;
   if (error.validation) return invalid(describeValidation(error));
   const status = error.statusCode ?? 500;

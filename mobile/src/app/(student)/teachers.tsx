@@ -1,0 +1,1 @@
+export { TeachersScreen as default } from '@/screens/TeachersScreen';

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { localFileSchema } from './localFile';
+
+export const submissionDraftSchema = z.object({
+  text: z.string(),
+  files: z.array(localFileSchema),
+  /** Upright JPEGs with their size in pixels, in the order of the PDF. */
+  pages: z.array(localFileSchema.extend({ width: z.number(), height: z.number() })),
+});
