@@ -36,7 +36,10 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './src/assets/mark.png', backgroundColor: BRAND }],
     ['expo-notifications', { icon: './src/assets/mark.png', color: BRAND }],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     [
       'expo-camera',
       { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false },
