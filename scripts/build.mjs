@@ -4,4 +4,4 @@ import { installLibraries } from './install.mjs';
 
 installLibraries();
 if (!process.argv.includes('--web-only')) await buildServer();
-buildWeb();
+await buildWeb();

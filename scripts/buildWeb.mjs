@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { ROOT, step } from './run.mjs';
+import { subsetIcons } from './subsetIcons.mjs';
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 
@@ -32,16 +33,24 @@ function sourceDigest() {
   return hash.digest('hex');
 }
 
-/** Exports the app for the browser, unless the last export was made from the same source. */
-export function buildWeb() {
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sourceDigest()) return;
+export async function exportWeb(output, env = {}) {
+  const PORTAL_ICON_SUBSET = await subsetIcons(filesIn(join(ROOT, 'mobile/src')));
   step(
-    'Building the web app (about a minute)',
-    'npx expo export --platform web --output-dir ../server/dist/web',
-    { cwd: join(ROOT, 'mobile'), env: { ...EXPO_ENV, PORTAL_WEB_BASE: '/app' } },
+    'Building the web app (a minute or two)',
+    `npx expo export --platform web --output-dir "${output}"`,
+    {
+      cwd: join(ROOT, 'mobile'),
+      env: { ...EXPO_ENV, PORTAL_WEB_BASE: '/app', PORTAL_ICON_SUBSET, ...env },
+    },
   );
-  for (const file of filesIn(OUTPUT).filter((name) => /\.(m?js|css|ttf)$/.test(name))) {
+  for (const file of filesIn(output).filter((name) => /\.(m?js|css|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
+}
+
+/** Exports the app for the server to serve, unless the last export was of the same source. */
+export async function buildWeb() {
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sourceDigest()) return;
+  await exportWeb(OUTPUT);
   writeFileSync(STAMP, sourceDigest());
 }
