@@ -113,7 +113,8 @@ test('acceptance 09: the watermark lies over the whole exam', async ({ page, uni
   await page.getByTestId('start-face-check').click();
   await expect(page.getByText('What is 2 + 2?')).toBeVisible(CHECK_TIME);
 
-  await page.reload();
+  // A restart, by the address of a topic test, which must not escape the watermark.
+  await page.goto(`${uni.url}/app/test/${(await ok(student.get(`/exams/${id}`))).testId}`);
   await expect(page.getByTestId('option-a')).toBeChecked();
   await page.getByTestId('submit-test').click();
   await expect(page.getByRole('dialog').getByTestId('watermark')).toBeVisible();

@@ -8,12 +8,21 @@ async function addRussianStudent(uni) {
   const student = await uni.addStudent({ fullName: 'Анна Ким', faculty: 'Физика', group });
   const lesson = { subject: 'Алгебра', teacher: 'Н. Каримова', start: '15:00', end: '16:20' };
   const dates = ['2027-02-04', '2027-02-09', '2027-02-16'];
-  await uni.addLessons(
+  const subjects = await uni.addLessons(
     group,
     dates.map((date) => ({ ...lesson, date })),
   );
   const mark = { studentNo: student.studentNo, date: dates[0], start: '15:00', status: 'absent' };
   await ok(uni.importFile('attendance', [mark]));
+  await ok(
+    uni.office.post('/office/assignments', {
+      subjectId: subjects['Алгебра'].id,
+      title: 'Матрицы',
+      brief: 'Решите задачи',
+      deadline: '2027-02-20T18:00+05:00',
+      maxScore: 10,
+    }),
+  );
   await addInvoice(uni, student);
   return student;
 }
@@ -21,6 +30,7 @@ async function addRussianStudent(uni) {
 const TABS = [
   ['today', 'Сегодня', 'Вторник, 9 февраля'],
   ['subjects', 'Предметы', 'Алгебра'],
+  ['assignments', 'Задания', '20 февраля, 18:00'],
   ['attendance', 'Посещения', '4 февраля'],
   ['more', 'Ещё', 'Настройки'],
 ];

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -6,6 +6,7 @@ import { QuestionRunner } from '@/components/quizzes/QuestionRunner';
 import { TestStanding } from '@/components/study/TestStanding';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { refreshTopics } from '@/store';
+import { testRead } from '@/store/reads/quizzes';
 import { topicRead } from '@/store/reads/study';
 
 function Outcome({ topicId }: Readonly<{ topicId: string }>) {
@@ -29,6 +30,9 @@ function Outcome({ topicId }: Readonly<{ topicId: string }>) {
 
 export function TopicTestScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const examId = useCachedRead(testRead(id)).data?.examId;
+  // An exam is drawn only by its own screen, which has the watermark and blocks capture.
+  if (examId) return <Redirect href={`/exam/${examId}`} />;
   return (
     <QuestionRunner
       testId={id}
