@@ -12,6 +12,7 @@ export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } fro
 export { enrolmentLoader, enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
 export { ensureGroups, ensureListedGroups, findGroups, subgroupName } from './groups';
 export { moveSubject } from './merge';
+export { ownEnrolments, ownSubjects } from './ownSubjects';
 export { saveRoster } from './roster';
 export { studentNoParamsSchema } from './routes';
 export { semesterFinder, semesterOn, semestersOfGroups, type Semester } from './semesters';
@@ -31,7 +32,6 @@ export {
   studentsOfSubject,
   subjectById,
   subjectsOfGroups,
-  subjectsOfStudent,
   subjectSpeller,
 } from './subjects';
 export {

@@ -66,18 +66,8 @@ export async function ensureSubjects(tx: Tx, names: readonly SubjectName[]) {
 export const distinctNames = (created: readonly Subject[]): string[] =>
   [...new Set(created.map(({ name }) => name))].sort();
 
-const takes = (enrolments: readonly Enrolment[], subject: Subject, at: string) =>
+export const takes = (enrolments: readonly Enrolment[], subject: Subject, at: string) =>
   attends(enrolments, { subject, subgroup: null, at });
-
-/** The subjects that are the student's at that instant, of every semester. */
-export async function subjectsOfStudent(db: Db, studentId: string, at: string): Promise<Subject[]> {
-  const enrolments = (await enrolmentsOfStudents(db, [studentId])).get(studentId) ?? [];
-  const offered = await subjectsOfGroups(
-    db,
-    enrolments.map(({ groupId }) => groupId),
-  );
-  return offered.filter((subject) => takes(enrolments, subject, at));
-}
 
 /** The subject, or a 404 unless it is the student's. */
 export async function requireOwnSubject(db: Db, studentId: string, subjectId: string, at: string) {

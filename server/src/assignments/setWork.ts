@@ -6,10 +6,11 @@ import { fileUrlsSchema } from '@portal/contract/uploads';
 import { studentsOfSubject, subjectById } from '../academics';
 import { tellStudents } from '../live';
 import { notify } from '../notifications';
+import { newId } from '../platform/database/columns';
 import type { Db, Tx } from '../platform/database/types';
 import { conflict, found, invalid } from '../platform/errors';
 import type { Portal } from '../platform/portal';
-import { keepFiles } from '../uploads';
+import { keepFiles, releaseFiles } from '../uploads';
 import { deadlineNotice } from './notices';
 import { assignments, submissions, type AssignmentRow } from './tables';
 
@@ -36,6 +37,21 @@ export const selectAssignment = (db: Db, id: string) =>
 const lockAssignment = async (tx: Tx, id: string) =>
   found(await selectAssignment(tx, id).for('update'), 'assignment');
 
+/** Makes these the assignment's files, and gives up the ones that it had. */
+async function attach(
+  tx: Tx,
+  { id, attachments }: Pick<AssignmentRow, 'id' | 'attachments'>,
+  urls: string[],
+) {
+  const holder = `assignment ${id}`;
+  await releaseFiles(
+    tx,
+    attachments.map(({ url }) => url),
+    holder,
+  );
+  return keepFiles(tx, null, urls, holder);
+}
+
 /** Refreshes the subject's students' apps and, given a type, tells them of the deadline. */
 async function tellClass(
   portal: Portal,
@@ -58,8 +74,9 @@ export async function setAssignment(
 ): Promise<AssignmentRow> {
   if (isPastDeadline(given, portal.clock.now())) throw invalid('deadline: has already passed');
   await subjectById(tx, given.subjectId);
-  const attachments = await keepFiles(tx, null, given.attachments);
-  const values = { ...given, attachments, createdAt: portal.clock.iso() };
+  const id = newId();
+  const attachments = await attach(tx, { id, attachments: [] }, given.attachments);
+  const values = { ...given, id, attachments, createdAt: portal.clock.iso() };
   const assignment = found(await tx.insert(assignments).values(values).returning(), 'assignment');
   await tellClass(portal, tx, assignment, 'assignment_set');
   return assignment;
@@ -73,7 +90,7 @@ export async function changeAssignment(
 ): Promise<AssignmentRow> {
   const before = await lockAssignment(tx, id);
   const attachments = change.attachments
-    ? await keepFiles(tx, null, change.attachments)
+    ? await attach(tx, before, change.attachments)
     : before.attachments;
   const after = { ...before, ...change, attachments };
   const itsWork = eq(submissions.assignmentId, id);
@@ -96,6 +113,7 @@ export async function deleteAssignment(portal: Portal, tx: Tx, id: string): Prom
   if (await tx.$count(submissions, eq(submissions.assignmentId, id))) {
     throw conflict('has_submissions', 'Students have handed in work, so this cannot be deleted.');
   }
+  await attach(tx, assignment, []);
   await tx.delete(assignments).where(eq(assignments.id, id));
   await tellClass(portal, tx, assignment);
 }

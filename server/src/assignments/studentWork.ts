@@ -6,10 +6,10 @@ import {
   type AssignmentSummary,
 } from '@portal/contract/assignments';
 import { DAY, toIso } from '@portal/contract/time';
-import { requireOwnSubject, subjects, subjectsOfStudent } from '../academics';
-import { isAnyOf } from '../platform/database/queries';
+import { ownSubjects, subjects } from '../academics';
+import { isAnyOf, listParameter } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
-import { found } from '../platform/errors';
+import { found, notFound } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
 import { assignments, submissions } from './tables';
 
@@ -33,9 +33,9 @@ const queriesOf = perPortal(({ db }) => {
       .innerJoin(subjects, eq(subjects.id, subjectId))
       .where(
         or(
-          sql`${id} = any(${sql.placeholder('submittedIds')})`,
+          sql`${id} = any(${listParameter('submittedIds')})`,
           and(
-            sql`${subjectId} = any(${sql.placeholder('subjectIds')})`,
+            sql`${subjectId} = any(${listParameter('subjectIds')})`,
             gt(deadline, sql.placeholder('since')),
           ),
         ),
@@ -44,8 +44,8 @@ const queriesOf = perPortal(({ db }) => {
   };
 });
 
-const ownSubjectIds = async ({ db, clock }: Portal, studentId: string) =>
-  (await subjectsOfStudent(db, studentId, clock.iso())).map(({ id }) => id);
+const ownSubjectIds = async (portal: Portal, studentId: string) =>
+  (await ownSubjects(portal, studentId)).map(({ id }) => id);
 
 /** The work set in the student's subjects, and any that they handed in with an earlier group. */
 export async function assignmentsOfStudent(
@@ -75,10 +75,11 @@ export const historyOf = (db: Db, studentId: string, assignmentId: string) =>
     .orderBy(desc(submissions.attempt));
 
 export async function assignmentOfStudent(
-  { db, clock }: Portal,
+  portal: Portal,
   studentId: string,
   id: string,
 ): Promise<Assignment> {
+  const { db, clock } = portal;
   const rows = await db
     .select({ assignment: assignments, subjectName: subjects.name })
     .from(assignments)
@@ -86,9 +87,9 @@ export async function assignmentOfStudent(
     .where(eq(assignments.id, id));
   const { assignment, subjectName } = found(rows, 'assignment');
   const history = await historyOf(db, studentId, id);
-  if (history.length === 0) {
-    await requireOwnSubject(db, studentId, assignment.subjectId, clock.iso());
-  }
+  const isOwn =
+    history.length > 0 || (await ownSubjectIds(portal, studentId)).includes(assignment.subjectId);
+  if (!isOwn) throw notFound('assignment');
   const standing = standingOf(assignment, history[0], clock.now());
   return { ...assignment, ...standing, subjectName, submissions: history };
 }

@@ -1,8 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { canBeBarred, FAILURES_THAT_LOCK, isAhead, type Exam } from '@portal/contract/exams';
-import { attends, enrolmentsOfStudents, subjects, type Subject } from '../academics';
+import { attends, ownEnrolments, subjects, type Subject } from '../academics';
 import { isBarred } from '../attendance';
 import { hasUsablePhoto } from '../faces';
+import { listParameter } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
 import { attempts } from '../quizzes';
@@ -31,7 +32,7 @@ const candidatesOf = perPortal(({ db }) => {
       sql`${exams.id} = any(array(
         select offered.id from ${exams} as offered
           join ${subjects} as taught on taught.id = offered.subject_id
-          where taught.group_id = any(${sql.placeholder('groupIds')}::text[])
+          where taught.group_id = any(${listParameter('groupIds')})
         union select own.exam_id from ${sittings} as own where own.student_id = ${studentId}))`,
     )
     .orderBy(exams.startsAt, exams.id)
@@ -39,7 +40,7 @@ const candidatesOf = perPortal(({ db }) => {
 });
 
 async function rowsOf(portal: Portal, studentId: string): Promise<Row[]> {
-  const enrolments = (await enrolmentsOfStudents(portal.db, [studentId])).get(studentId) ?? [];
+  const enrolments = await ownEnrolments(portal, studentId);
   const groupIds = enrolments.map(({ groupId }) => groupId);
   const rows = await candidatesOf(portal).execute({ studentId, groupIds });
   return rows.filter(

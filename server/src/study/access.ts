@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import { ownSubjects } from '../academics';
 import { found, PortalError } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
-import { ownSubjects } from './ownSubjects';
 import { pathsOf } from './path';
 import { topicFiles, topics } from './tables';
 

@@ -1,9 +1,9 @@
 import { and, count, eq, sql } from 'drizzle-orm';
 import type { StudySubject, Topic } from '@portal/contract/study';
 import type { Subject } from '../academics';
+import { listParameter } from '../platform/database/queries';
 import { groupBy } from '../platform/groupBy';
 import { perPortal, type Portal } from '../platform/portal';
-import { listParameter } from './ownSubjects';
 import { materialProgress, materials, topicPasses, topics, topicTests } from './tables';
 
 const queriesOf = perPortal(({ db }) => {

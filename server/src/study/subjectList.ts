@@ -1,7 +1,7 @@
 import type { SubjectList } from '@portal/contract/study';
-import type { Subject } from '../academics';
+import { ownSubjects, type Subject } from '../academics';
 import type { Portal } from '../platform/portal';
-import { ownSubjects, semesterOfGroup } from './ownSubjects';
+import { semesterOfGroup } from './groupSemester';
 import { masteryOf } from './path';
 
 /** The semester under way or, if it has no subjects yet, the last one that has. */

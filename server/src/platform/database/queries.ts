@@ -12,6 +12,13 @@ export { chunks };
 export const isAnyOf = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
+/**
+ * A prepared statement's list of ids, whose length the planner cannot see. Seeing it, PostgreSQL
+ * would plan the statement anew on every call.
+ */
+export const listParameter = (name: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::text[])::text[]`;
+
 /** Makes transactions that name the same thing take turns, on every server. */
 export async function takeTurn(tx: Tx, name: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
