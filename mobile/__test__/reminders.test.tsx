@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { addDays, HOUR, MINUTE } from '@portal/contract/time';
+import { addDays, HOUR, MINUTE, toIso } from '@portal/contract/time';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { signIn, signOut } from '@/services/account';
 import { alarms } from '@/services/alarms';
@@ -8,7 +8,7 @@ import { boot } from '@/services/boot';
 import { catchUp } from '@/services/catchUp';
 import { clock } from '@/services/clock';
 import { changeSettings } from '@/services/preferences';
-import { setReminders, syncAlarms } from '@/services/reminders';
+import { syncAlarms } from '@/services/reminders';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 import { at, lessonAt, timetableOf } from './support/timetables';
 
@@ -30,15 +30,16 @@ jest.mock('@/services/alarms', () => {
 
 const PHONE_AHEAD = 2 * HOUR;
 const network = installFakeNetwork();
-const served = { lessons: [], notifications: [] };
+const served = { lessons: [], assignments: [], notifications: [] };
 const scheduled = () => [...alarms.all.values()];
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: at('2027-02-09 08:00') + PHONE_AHEAD });
-  Object.assign(served, { lessons: [], notifications: [] });
+  Object.assign(served, { lessons: [], assignments: [], notifications: [] });
   network.serverTime = () => Date.now() - PHONE_AHEAD;
   network.answer = ({ path, body }) => {
     if (path === '/auth/login') return signedIn(body);
+    if (path === '/assignments') return [200, { assignments: served.assignments }];
     if (path === '/timetable') return [200, timetableOf(served.lessons)];
     return [200, { notifications: served.notifications, unread: 0, next: null }];
   };
@@ -76,25 +77,23 @@ test('lessons and deadlines share 64 places, soonest first', async () => {
   served.lessons = Array.from({ length: 90 }, (_, day) =>
     lessonAt(`${addDays('2027-02-09', day)} 10:00`),
   );
-  const deadline = (id, moment) => ({
-    id,
-    at: at(moment),
-    until: at(moment) + HOUR,
-    title: id,
-    body: '',
-    targetRoute: '/',
+  const due = (title, moment) => ({
+    id: title,
+    title,
+    deadline: toIso(at(moment)),
+    subjectId: 's',
+    subjectName: 'Algebra',
+    maxScore: 10,
+    allowLate: false,
+    state: 'open',
+    score: null,
+    late: false,
   });
-  await setReminders('deadlines', [
-    deadline('soon', '2027-02-10 09:00'),
-    deadline('late', '2027-06-01 09:00'),
-  ]);
+  served.assignments = [due('Soon', '2027-02-12 09:00'), due('Far', '2027-06-01 09:00')];
   await catchUp();
-  const titles = scheduled().map(({ title }) => title);
-  expect([titles.length, titles.includes('soon'), titles.includes('late')]).toEqual([
-    64,
-    true,
-    false,
-  ]);
+  const countOf = (title) =>
+    scheduled().filter(({ targetRoute }) => targetRoute === `/assignment/${title}`).length;
+  expect([scheduled().length, countOf('Soon'), countOf('Far')]).toEqual([64, 2, 0]);
 });
 
 test('alarms are set again when the phone’s clock is changed', async () => {

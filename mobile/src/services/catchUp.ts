@@ -2,8 +2,11 @@ import { i18n } from '@/locales';
 import { store } from '@/store';
 import { refreshCopy } from '@/store/api';
 import { loadCopy } from '@/store/copies';
+import { assignmentsRead } from '@/store/reads/assignments';
 import { notificationsRead } from '@/store/reads/notifications';
 import { timetableRead } from '@/store/reads/timetable';
+import { deadlineReminders } from '@/utils/deadlineReminders';
+import { createFormat } from '@/utils/format';
 import { lessonReminders } from '@/utils/timetable/lessonReminders';
 import { scheduleOf } from '@/utils/timetable/schedule';
 import { alarms } from './alarms';
@@ -15,12 +18,24 @@ import { currentSession } from './session';
 
 const MAX_SHOWN_AT_ONCE = 5;
 
-async function followChanges(): Promise<void> {
+async function moveReminders(): Promise<void> {
   const timetable = await store.dispatch(refreshCopy(timetableRead));
   const schedule = scheduleOf(timetable, clock.utcOffset());
-  const lead = store.getState().settings.lessonReminderMinutes;
-  await setReminders('lessons', lessonReminders(i18n.t, schedule, lead, clock.now()));
+  const { lessonReminderMinutes, reminderLeadHours } = store.getState().settings;
+  await setReminders(
+    'lessons',
+    lessonReminders(i18n.t, schedule, lessonReminderMinutes, clock.now()),
+  );
 
+  const { assignments } = await store.dispatch(refreshCopy(assignmentsRead));
+  const format = createFormat(i18n.t, selectLocale(store.getState()), clock.utcOffset());
+  await setReminders(
+    'deadlines',
+    deadlineReminders(assignments, reminderLeadHours, i18n.t, format),
+  );
+}
+
+async function showNews(): Promise<void> {
   const feed = notificationsRead(selectLocale(store.getState()));
   const seen = new Set(
     (await store.dispatch(loadCopy(feed)))?.data.notifications.map(({ id }) => id),
@@ -37,7 +52,7 @@ async function followChanges(): Promise<void> {
 export async function catchUp(): Promise<void> {
   await boot();
   try {
-    if (currentSession()) await followChanges();
+    if (currentSession()) await moveReminders().then(showNews);
   } finally {
     // Offline, fired alarms still leave places to fill. After a session's end, none may stay.
     await syncAlarms();

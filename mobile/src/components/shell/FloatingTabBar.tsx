@@ -37,12 +37,12 @@ export function FloatingTabBar({ state, navigation, insets }: Readonly<BottomTab
                 aria-label={label}
                 testID={`tab-${name}`}
                 onPress={() => navigation.navigate(route)}
-                className={`min-h-13 min-w-11 grow items-center justify-center gap-0.5 rounded-full active:opacity-70 ${chosen ? 'bg-brand-shade px-2' : ''}`}
+                className={`min-h-13 min-w-12 grow items-center justify-center gap-0.5 rounded-full active:opacity-70 ${chosen ? 'bg-brand-shade px-2' : ''}`}
               >
                 <View>
                   <Icon name={chosen ? icon : `${icon}-outline`} size={21} tone="on-brand" />
                   {name === 'more' && (
-                    <View className="absolute -top-1.5 left-3.5">
+                    <View className="absolute -top-1.5 left-2">
                       <CountBadge onBrand count={unread.notifications + unread.chat} />
                     </View>
                   )}
