@@ -6,13 +6,15 @@ import { tellStudents } from '../live';
 import { found } from '../platform/errors';
 import type { Feature } from '../platform/http/types';
 import { attemptGraded, ownAttempts } from '../quizzes';
+import { retakeLapsed } from '../retakes';
 import { examsImport } from './examsImport';
 import { ATTEMPT_OWNER } from './faceChecks';
 import { forgetOldFrames, frameDaysOf } from './frames';
 import { warnOfMissingPhotos } from './missingPhotos';
 import { officeRoutes } from './officeRoutes';
+import { watchOtherSignIns } from './presence';
 import { runRechecks } from './rechecks';
-import { seatLatePayers } from './schedule';
+import { seatLatePayers, unseatRetaker } from './schedule';
 import { sittingRoutes } from './sittingRoutes';
 import { showsScores } from './standing';
 import { studentRoutes } from './studentRoutes';
@@ -22,6 +24,7 @@ export const examsFeature: Feature = ({ student, office }, portal) => {
   // Read now, so that a bad setting stops the start.
   frameDaysOf(portal);
   studentRoutes(student, portal);
+  watchOtherSignIns(student, portal);
   officeRoutes(office, portal);
   sittingRoutes(office, portal);
   offerImport(portal, examsImport);
@@ -38,6 +41,7 @@ export const examsFeature: Feature = ({ student, office }, portal) => {
   portal.events.on(attemptGraded, async (tx, { ownerKind, studentId }) => {
     if (ownerKind === ATTEMPT_OWNER) await tellStudents(portal, tx, [studentId], 'exams');
   });
+  portal.events.on(retakeLapsed, (tx, retake) => unseatRetaker(portal, tx, retake));
 
   portal.jobs.every(2 * SECOND, 'run exam re-checks', () => runRechecks(portal));
   portal.jobs.every(MINUTE, 'seat late payers', () => seatLatePayers(portal));

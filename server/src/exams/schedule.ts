@@ -1,4 +1,5 @@
 import { and, eq, gt, isNotNull, not } from 'drizzle-orm';
+import { isAhead } from '@portal/contract/exams';
 import { subjectById } from '../academics';
 import { tellStudents } from '../live';
 import { notify } from '../notifications';
@@ -7,12 +8,12 @@ import type { Db, Tx } from '../platform/database/types';
 import { conflict, invalid } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { voidAttempt } from '../quizzes';
-import { attachRetakeExam, paidRetakes } from '../retakes';
+import { attachRetakeExam, paidRetakes, type SeatedRetake } from '../retakes';
 import { scheduleExam } from '../timetable';
 import { withoutPhoto } from './missingPhotos';
 import { noticeOf, type News } from './notices';
-import { lockExam, standingsAt } from './sittings';
-import { endOf } from './standing';
+import { isSitting, lockExam, selectExam, standingsAt } from './sittings';
+import { endOf, stateOf } from './standing';
 import { exams, sittings, type StoredExam } from './tables';
 
 export const MAX_DURATION_SEC = 12 * 60 * 60;
@@ -131,4 +132,17 @@ export async function seatLatePayers(portal: Portal): Promise<void> {
       await saveExam(portal, tx, exam, exam);
     });
   }
+}
+
+/** Takes back a seat that has not been used, so that only a new payment brings another. */
+export async function unseatRetaker(portal: Portal, tx: Tx, retake: SeatedRetake): Promise<void> {
+  const [exam] = await selectExam(tx, retake.examId).for('update');
+  const standing = exam && (await standingsAt(tx, exam)).get(retake.studentId);
+  if (!standing || standing.attempt) return;
+  const state = stateOf(standing, portal.clock.now());
+  if (isAhead(state) || state === 'cancelled') {
+    await tx.delete(sittings).where(isSitting(retake));
+    await saveExam(portal, tx, exam, exam);
+  } else if (state !== 'missed') return;
+  await attachRetakeExam(portal, tx, [retake.id], null);
 }

@@ -5,52 +5,16 @@ import {
   examEventSchema,
   examListSchema,
   examSchema,
-  type ExamEvent,
 } from '@portal/contract/exams';
 import { faceFramesSchema, facePromptSchema } from '@portal/contract/faces';
 import { askForFace } from '../faces';
-import type { Tx } from '../platform/database/types';
-import { found } from '../platform/errors';
 import { once } from '../platform/http/once';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { requireCheckDue, requireFitDevice } from './admission';
 import { askedAt, takeFaceCheck } from './faceChecks';
-import { advance } from './rechecks';
-import {
-  changeSitting,
-  isLogOf,
-  isSitting,
-  lockSitting,
-  writeLog,
-  type SittingKey,
-} from './sittings';
+import { noteEvent } from './presence';
 import { examOfStudent, examsOfStudent } from './studentExams';
-import { examLog, sittings } from './tables';
-
-/** Past this many entries, an attempt's log takes no more from the app. */
-const MAX_LOG_ENTRIES = 1000;
-
-async function noteEvent(
-  portal: Portal,
-  tx: Tx,
-  key: SittingKey,
-  sessionId: string,
-  { kind, at }: ExamEvent,
-) {
-  found(await tx.select().from(sittings).where(isSitting(key)), 'exam');
-  const standing = await lockSitting(tx, key);
-  const { sitting } = standing;
-  const otherDevice = sitting.testId !== null && sitting.sessionId !== sessionId;
-  if ((await tx.$count(examLog, isLogOf(key))) < MAX_LOG_ENTRIES) {
-    await writeLog(portal, tx, key, kind, { happenedAt: at, otherDevice });
-  }
-  if (otherDevice && !sitting.pausedUntil) {
-    await changeSitting(portal, tx, sitting, { recheckAt: portal.clock.iso() });
-    await advance(portal, tx, standing);
-  }
-  return OK;
-}
 
 export function studentRoutes(student: Api, portal: Portal): void {
   const params = idParamsSchema;
@@ -115,9 +79,10 @@ export function studentRoutes(student: Api, portal: Portal): void {
     },
     (request) => {
       const key = { examId: request.params.id, studentId: request.studentId };
-      return once(portal, request, (tx) =>
-        noteEvent(portal, tx, key, request.sessionId, request.body),
-      );
+      return once(portal, request, async (tx) => {
+        await noteEvent(portal, tx, key, request.sessionId, request.body);
+        return OK;
+      });
     },
   );
 }

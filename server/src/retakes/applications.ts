@@ -7,6 +7,7 @@ import { isAnyOf, takeTurn } from '../platform/database/queries';
 import type { Db, Tx } from '../platform/database/types';
 import { conflict, found } from '../platform/errors';
 import type { Portal } from '../platform/portal';
+import { retakeLapsed } from './events';
 import { retakes, type RetakeRecord } from './tables';
 
 export const selectRetakes = (db: Db, where: SQL | undefined) =>
@@ -34,6 +35,11 @@ export async function changeRetakes(
   const changed = await tx.update(retakes).set(change).where(where).returning();
   const studentIds = changed.map(({ studentId }) => studentId);
   await tellStudents(portal, tx, studentIds, 'retakes', 'exams');
+  for (const { id, studentId, examId, state } of changed) {
+    if (examId && state !== 'paid') {
+      await portal.events.emit(tx, retakeLapsed, { id, studentId, examId });
+    }
+  }
 }
 
 const isUnderWay = ({ state, examId }: RetakeRecord) =>

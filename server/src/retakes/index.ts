@@ -6,6 +6,7 @@ import { officeRoutes, studentRoutes } from './routes';
 import { retakes } from './tables';
 
 export { attachRetakeExam, paidRetakes } from './applications';
+export { retakeLapsed, type SeatedRetake } from './events';
 
 /** What becomes of an application when something happens to its invoice. */
 const EFFECTS = [

@@ -139,6 +139,19 @@ test('entering from another sign-in brings a re-check at once', async () => {
   expect((await me.exam()).pausedUntil).not.toBeNull();
 });
 
+test('another sign-in that does not announce itself is paused and logged too, once', async () => {
+  const me = await candidate({ exam: { recheckEverySec: 40_000 } });
+  await me.at(1);
+  const testPath = `/tests/${(await me.check()).exam.testId}`;
+  const other = await uni.signIn(me.student.studentNo);
+  expect(await ok(other.get(testPath))).toMatchObject({ held: true, questions: [] });
+  expect((await me.report()).log[1]).toMatchObject({ kind: 'entered', otherDevice: true });
+
+  await me.at(3.5);
+  expect((await ok(other.get(testPath))).questions).toHaveLength(2);
+  expect((await me.report()).flags).toBe(1);
+});
+
 test('a busy server costs no attempt, and only its own delay extends the deadline', async () => {
   const both = [await candidate(), await candidate()];
   for (const me of both) await me.at(20);
@@ -188,22 +201,63 @@ test('a missing photo and a bar by absences are told beforehand', async () => {
   expect((await me.prompt()).body.code).toBe('exam_barred');
 });
 
-test('a paid retake gets its exam, whose result reaches Grades until it is voided', async () => {
-  const me = await candidate({ photo: false, exam: { isRetake: true, questions: null } });
+/** A student who failed Algebra, and whose retake is approved and seated at its exam. */
+async function retaker({ feeUzs = 1000, exam = {} } = {}) {
+  const me = await candidate({ photo: false, exam: { isRetake: true, ...exam } });
   const { studentNo } = me.student;
-  const score = async () => (await ok(me.student.get('/grades'))).grades[0].score;
   expect((await me.student.get(me.path)).status).toBe(404);
   await ok(uni.importFile('grades', [{ studentNo, subject: 'Algebra', semester: 1, score: 40 }]));
-  await ok(office.put('/office/retake-fee', { amountUzs: 1000 }));
   const { id } = await ok(me.student.post('/retakes', { subjectId: me.created.subjectId }));
-  const { invoiceId } = await ok(
-    office.post(`/office/retakes/${id}/decision`, { decision: 'approved' }),
+  const decide = (decision) =>
+    ok(office.post(`/office/retakes/${id}/decision`, { decision, amountUzs: feeUzs }));
+  const { invoiceId } = await decide('approved');
+  const pay = (documentNo) =>
+    ok(
+      office.post(`/office/invoices/${invoiceId}/bank-payment`, { amountUzs: feeUzs, documentNo }),
+    );
+  const paid = invoiceId && (await pay('1'));
+  const seatedAt = async () => {
+    await uni.portal.jobs.run('seat late payers');
+    return (await ok(me.student.get('/retakes'))).retakes[0].examId;
+  };
+  expect(await seatedAt()).toBe(me.created.id);
+  const refund = () => ok(office.post(`/office/payments/${paid.payments[0].id}/refund`));
+  return { me, decide, pay, refund, seatedAt };
+}
+
+test('a refund takes the seat at the retake exam away, and paying again gives it back', async () => {
+  const { me, pay, refund, seatedAt } = await retaker();
+  const range = `from=${toIso(START)}&to=${toIso(START + MINUTE)}`;
+  const inTimetable = async () =>
+    (await ok(me.student.get(`/lessons?${range}`))).lessons.some(({ type }) => type === 'exam');
+  await refund();
+  expect([(await me.student.get(me.path)).status, await inTimetable()]).toEqual([404, false]);
+  await pay('2');
+  expect([await seatedAt(), await inTimetable()]).toEqual([me.created.id, true]);
+});
+
+test('a free retake that is rejected after all loses its seat', async () => {
+  const { me, decide } = await retaker({ feeUzs: 0 });
+  await decide('rejected');
+  expect((await me.student.get(me.path)).status).toBe(404);
+});
+
+test('a missed retake that is refunded and paid again gets the next exam', async () => {
+  const { me, pay, refund, seatedAt } = await retaker();
+  await me.at(61);
+  await refund();
+  await pay('2');
+  const next = { isRetake: true, startsAt: toIso(START + DAY), durationSec: 3600 };
+  const { id } = await ok(
+    office.post('/office/exams', { ...next, subjectId: me.created.subjectId }),
   );
-  await ok(
-    office.post(`/office/invoices/${invoiceId}/bank-payment`, { amountUzs: 1000, documentNo: '1' }),
-  );
-  await uni.portal.jobs.run('seat late payers');
-  expect((await ok(me.student.get('/retakes'))).retakes[0].examId).toBe(me.created.id);
+  expect(await seatedAt()).toBe(id);
+});
+
+test('a paid retake gets its exam, whose result reaches Grades until it is voided', async () => {
+  const { me } = await retaker({ exam: { questions: null } });
+  const { studentNo } = me.student;
+  const score = async () => (await ok(me.student.get('/grades'))).grades[0].score;
 
   await me.at(61);
   await ok(office.put(`/office${me.path}/results`, { results: [{ studentNo, score: 75 }] }));
