@@ -38,13 +38,24 @@ export async function ensureListedGroups(tx: Tx, rows: readonly { group: string 
   return { groupIdOf, groupIds, newGroups: names.filter((name) => !known.has(name)) };
 }
 
-const SUBGROUP_WORDS = /subgroup|kichik guruh|guruhcha|podguruh|подгруппа|подгр\.?|п\/г/g;
-const WHOLE_GROUP = /^(all|hammasi|barchasi|все|вся группа)?$/;
+/** A comma inside brackets is part of a name, as in "138-22 BTM (rus, kechki)". */
+const SEPARATOR = /[,;+](?![^(]*\))/;
 
-/** "2", "2-kichik guruh" and "Подгруппа 2" are one subgroup. Null stands for the whole group. */
+export const groupNamesIn = (list: string): string[] =>
+  list.split(SEPARATOR).flatMap((name) => name.trim() || []);
+
+const SUBGROUP_WORDS =
+  /(sub-?)?group|(kichik |pod)?guruh(cha)?|(кичик )?гуруҳ(ча)?|(под)?гр(уппа|\.)|подгр|п\/гр?|№/g;
+const WHOLE_GROUP = /^(all|whole|hamma(si)?|barcha(si)?|butun|umumiy|все|вся)?$/;
+const NUMBERED = /^0*(\d+)(?:-?(?:я|ая|chi|inchi|nchi))?$/;
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv'];
+
+/** "2", "II", "2-guruh" and "2-я подгруппа" are one subgroup. Null stands for the whole group. */
 export function subgroupName(text: string | null | undefined): string | null {
   const name = nameKey(text ?? '')
     .replace(SUBGROUP_WORDS, '')
     .replace(/^[\s-]+|[\s-]+$/g, '');
-  return WHOLE_GROUP.test(name) ? null : name.toUpperCase();
+  if (WHOLE_GROUP.test(name)) return null;
+  if (ROMAN_NUMERALS.includes(name)) return String(ROMAN_NUMERALS.indexOf(name) + 1);
+  return name.replace(NUMBERED, '$1').toUpperCase();
 }

@@ -10,7 +10,7 @@ import { subjectsImport } from './subjectsImport';
 export { attends, isInForce, type Enrolment } from './attends';
 export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
 export { enrolmentLoader, enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
-export { ensureGroups, ensureListedGroups, findGroups, subgroupName } from './groups';
+export { ensureGroups, ensureListedGroups, findGroups, groupNamesIn, subgroupName } from './groups';
 export { moveSubject } from './merge';
 export { ownEnrolments, ownSubjects } from './ownSubjects';
 export { saveRoster } from './roster';

@@ -29,6 +29,14 @@ export interface Table {
 const isBlank = (cell: Cell | undefined): cell is null | undefined | '' =>
   cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
 
+const DASHES = /^\s*[-‐-―−]+\s*$/;
+
+/** Offices put a dash where they have nothing to say, unless the column gives it a meaning. */
+function readsDashAsBlank(column: Column): boolean {
+  if (!column.optional || column.type === 'verbatim' || column.type === 'boolean') return false;
+  return column.type !== 'choice' || !Object.values(column.choices).flat().includes('-');
+}
+
 function describeBadCell(cell: Cell, column: Column, fault: BadCell): string {
   // Such a column holds passwords, which must not reach a report.
   if (column.type === 'verbatim' || cell instanceof Date) return `the value ${fault.message}`;
@@ -52,6 +60,7 @@ function readSheet(sheet: Sheet, columns: Columns, table: Table): void {
     return {
       ...place,
       column,
+      dashIsBlank: readsDashAsBlank(column),
       read: cellReader(column, () => rows.map((row) => row[place.index])),
     };
   });
@@ -66,8 +75,9 @@ function readSheet(sheet: Sheet, columns: Columns, table: Table): void {
       table.problems.push({ row, cause });
     }
     const values: Table['rows'][number] = { row };
-    for (const { name, index, title, column, read } of fields) {
-      const cell = cells[index];
+    for (const { name, index, title, column, dashIsBlank, read } of fields) {
+      const given = cells[index];
+      const cell = dashIsBlank && typeof given === 'string' && DASHES.test(given) ? null : given;
       try {
         values[name] = isBlank(cell) ? null : read(cell);
         if (values[name] === null && !column.optional) {

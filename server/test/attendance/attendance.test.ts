@@ -385,6 +385,21 @@ describe('the import', () => {
     expect((await student.subject()).records).toMatchObject(records);
   });
 
+  test('a dash says nothing, so it erases no reason', async () => {
+    const rows = daily(1);
+    const student = await studentWith(uni, rows);
+    await ok(student.importMarks(rows, { reason: 'Gripp' }));
+    const dashes = { status: '–', reason: '-', reasonCategory: '—', minutesLate: '-' };
+    expect(await ok(student.importMarks(rows, dashes))).toMatchObject({ unchanged: 1 });
+    expect((await student.subject()).records).toMatchObject([{ reason: 'Gripp' }]);
+  });
+
+  test('a declared group may have a comma in its name', async () => {
+    const student = await studentWith(uni, daily(1), { group: `${unique('g')} (rus, kechki)` });
+    await ok(importHemis([], declaring(student)));
+    expect((await student.attendance()).attendedPercent).toBe(100);
+  });
+
   test('says what to do about an unknown HEMIS id or an incomplete declaration', async () => {
     const { body } = await importHemis([hemisItem(991, YESTERDAY), hemisItem(991, '2027-02-07')]);
     expect(body.problems).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { and, gte, lt, lte } from 'drizzle-orm';
 import { addDays, daysBetween, startOfDay, toIso } from '@portal/contract/time';
-import { findGroups } from '../../academics';
+import { findGroups, groupNamesIn } from '../../academics';
 import type { ImportJob } from '../../imports';
 import { isAnyOf } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/types';
@@ -17,7 +17,7 @@ function declarationIn({ options }: ImportJob) {
     if (options.groups || from || to) throw invalid('groups, from and to need absencesOnly.');
     return undefined;
   }
-  const names = (groups ?? '').split(',').flatMap((name) => name.trim() || []);
+  const names = groupNamesIn(groups ?? '');
   if (names.length === 0 || !from || !to) {
     throw invalid('absencesOnly needs groups, from and to: whose absences, and of which days.');
   }

@@ -1,6 +1,6 @@
 import type { Column } from '../columns';
 import type { Cell } from '../formats/format';
-import { tidy, wordKey } from '../names';
+import { nameKey, wordKey } from '../names';
 import { BadCell } from './badCell';
 import { dayOrderOf, readDay } from './days';
 import { readNumber } from './numbers';
@@ -16,7 +16,7 @@ const YES_OR_NO = {
 };
 
 function choiceReader(choices: Record<string, readonly string[]>) {
-  const keyOf = (word: string) => wordKey(word) || tidy(word);
+  const keyOf = (word: string) => wordKey(word) || nameKey(word);
   const byWord = new Map(
     Object.entries(choices).flatMap(([choice, words]) =>
       [choice, ...words].map((word) => [keyOf(word), choice] as const),

@@ -1,22 +1,13 @@
-import { ensureListedGroups, findGroups } from '../../academics';
+import { ensureListedGroups, findGroups, groupNamesIn } from '../../academics';
 import { refuseOn, type ImportJob } from '../../imports';
 import type { Tx } from '../../platform/database/types';
 import { MAX_GROUPS_SHARING } from '../schemas';
 import type { Row } from './columns';
 
-/** A comma inside brackets is part of a name, as in "138-22 BTM (rus, kechki)". */
-const SEPARATOR = /[,;+](?![^(]*\))/;
-
 export interface Group {
   id: string;
   name: string;
 }
-
-const namesIn = (cell: string) =>
-  cell
-    .split(SEPARATOR)
-    .map((name) => name.trim())
-    .filter(Boolean);
 
 /** Creates the file's new groups, and tells the groups of each row: several share a lecture. */
 export async function resolveGroups(tx: Tx, rows: readonly Row[], { options, format }: ImportJob) {
@@ -27,7 +18,7 @@ export async function resolveGroups(tx: Tx, rows: readonly Row[], { options, for
   const known = await findGroups(tx, firstRows.keys());
   const cells = [...firstRows].map(([cell, row]) => {
     const isOneName = known.has(cell) || (format === 'hemis' && cell !== '');
-    return { cell, row, names: isOneName ? [cell] : namesIn(cell) };
+    return { cell, row, names: isOneName ? [cell] : groupNamesIn(cell) };
   });
   refuseOn(
     cells.flatMap(({ row, names }) => {
