@@ -6,6 +6,7 @@ import type { Tx } from '../platform/database/types';
 import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
 import { announceAbsences, type NewAbsence } from './announcements';
+import { correctionFinder } from './corrections';
 import { applyUpdate, viewOf, type MarkUpdate, type MarkValues } from './markUpdate';
 import { marks, registerChanges, type Mark, type MarkChange, type Source } from './tables';
 
@@ -31,6 +32,7 @@ export interface Marking<Lesson> extends Origin {
   lessons: readonly Lesson[];
   /** The updates by student id, given the lesson's stored marks by student id. */
   updatesFor(lesson: Lesson, stored: ReadonlyMap<string, Mark>): Map<string, MarkUpdate>;
+  onEdits?(edits: readonly Edit[]): void;
   onProgress?(lessonsDone: number): void;
 }
 
@@ -95,6 +97,16 @@ async function editsOf<Lesson extends Edit['lesson']>(
   });
 }
 
+/** A register's correction stands while an import only repeats the status that it corrected. */
+async function withoutCorrected(tx: Tx, edits: Edit[]): Promise<Edit[]> {
+  const reversals = edits.filter(({ before, after }) => before && before.status !== after?.status);
+  if (reversals.length === 0) return edits;
+  const correctedIn = await correctionFinder(tx, [...new Set(reversals.map((e) => e.lesson.id))]);
+  return edits.filter(
+    ({ lesson, studentId, after }) => !after || after.status !== correctedIn(lesson.id, studentId),
+  );
+}
+
 /** The one way in for marks: stores them, records each change, and tells the students. */
 export async function markLessons<Lesson extends Edit['lesson']>(
   portal: Portal,
@@ -112,7 +124,9 @@ export async function markLessons<Lesson extends Edit['lesson']>(
 
   for (const batch of chunks(marking.lessons, LESSONS_PER_BATCH)) {
     const all = await editsOf(tx, batch, marking);
-    const edits = all.filter((edit) => !isSame(edit));
+    const differing = all.filter((edit) => !isSame(edit));
+    const edits = marking.source === 'register' ? differing : await withoutCorrected(tx, differing);
+    marking.onEdits?.(edits);
     await storeEdits(portal, tx, edits, marking);
     counts.unchanged += all.length - edits.length;
     for (const { studentId, lesson, before, after } of edits) {

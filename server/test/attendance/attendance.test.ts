@@ -385,6 +385,21 @@ describe('the import', () => {
     expect((await student.subject()).records).toMatchObject(records);
   });
 
+  test("the same file again does not undo a register's correction", async () => {
+    const rows = daily(2);
+    const student = await studentWith(uni, rows);
+    const statuses = async () => (await student.subject()).records.map(({ status }) => status);
+    const send = () => ok(student.importMarks([rows[0]], {}, declaring(student)));
+    await send();
+    await ok(student.register(student.lessons[0], { status: 'present' }));
+    await ok(student.register(student.lessons[1], { status: 'absent' }));
+
+    expect(await send()).toMatchObject({ updated: 0, unchanged: 2, absencesCleared: 0 });
+    expect(await statuses()).toEqual(['present', 'absent']);
+    await ok(student.importMarks(rows, { status: 'late' }));
+    expect(await statuses()).toEqual(['late', 'late']);
+  });
+
   test('a dash says nothing, so it erases no reason', async () => {
     const rows = daily(1);
     const student = await studentWith(uni, rows);

@@ -37,6 +37,13 @@ export const attendanceImport = defineImporter({
       source: job.format === 'hemis' ? 'hemis' : 'table',
       lessons,
       onProgress: (done) => job.progress('marking lessons', done, lessons.length),
+      onEdits(edits) {
+        for (const { lesson, studentId, before } of edits) {
+          if (before?.status !== 'absent') continue;
+          const rows = listedByLesson.get(lesson.id) ?? [];
+          if (!rows.some((row) => row.studentId === studentId)) absencesCleared++;
+        }
+      },
       updatesFor(lesson, stored) {
         const updates = new Map<string, MarkUpdate>(
           listedByLesson.get(lesson.id)?.map(({ studentId, update }) => [studentId, update]),
@@ -46,7 +53,6 @@ export const attendanceImport = defineImporter({
           const status = stored.get(studentId)?.status;
           // A list of absences says nothing of lateness.
           if (updates.has(studentId) || status === 'late') continue;
-          if (status === 'absent') absencesCleared++;
           updates.set(studentId, { status: 'present' });
         }
         return updates;
