@@ -84,7 +84,8 @@ export const asOf = <Item extends AssignmentSummary>(assignment: Item, now: numb
 export function byUrgency<Item extends AssignmentSummary>(items: readonly Item[], now: number) {
   const rank = (item: Item) => (item.state === 'overdue' ? 0 : isPastDeadline(item, now) ? 2 : 1);
   const distance = ({ deadline }: Item) => Math.abs(Date.parse(deadline) - now);
-  return [...items].sort(
-    (a, b) => rank(a) - rank(b) || distance(a) - distance(b) || (a.id < b.id ? -1 : 1),
-  );
+  return items
+    .map((item) => ({ item, rank: rank(item), distance: distance(item) }))
+    .sort((a, b) => a.rank - b.rank || a.distance - b.distance || (a.item.id < b.item.id ? -1 : 1))
+    .map(({ item }) => item);
 }

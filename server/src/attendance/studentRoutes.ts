@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import { z } from 'zod';
 import { attendanceSchema, excuseSchema, newExcuseSchema } from '@portal/contract/attendance';
 import { idParamsSchema, OK, okSchema, semesterSchema } from '@portal/contract/common';
@@ -30,7 +29,7 @@ export function studentRoutes(student: Api, portal: Portal): void {
     async (request, reply) => {
       const attendance = await attendanceOf(portal, request.studentId, request.query.semester);
       // Checking hundreds of records against the schema would cost as much as finding them.
-      new PreparedJson(JSON.stringify(attendance), constants.Z_BEST_SPEED).send(request, reply);
+      new PreparedJson(JSON.stringify(attendance)).send(request, reply);
       return reply;
     },
   );

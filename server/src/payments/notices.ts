@@ -1,7 +1,7 @@
 import type { Locale, Translated } from '@portal/contract/common';
 import { formatDay } from '@portal/contract/dayNames';
 import { tellStudents } from '../live';
-import { notify } from '../notifications';
+import { inEveryLanguage, notify } from '../notifications';
 import type { Tx } from '../platform/database/types';
 import type { Portal } from '../platform/portal';
 import type { InvoiceRecord } from './tables';
@@ -35,7 +35,7 @@ function textOf(news: News, invoice: Subject) {
     const due = asksForMoney && `${DUE[locale]} ${formatDay(invoice.dueDate, 'date', locale)}`;
     return { title: TITLES[news][locale], body: due ? `${what}. ${due}` : what };
   };
-  return { uz: inLanguage('uz'), ru: inLanguage('ru'), en: inLanguage('en') };
+  return inEveryLanguage(inLanguage);
 }
 
 /** Tells each invoice's student the news, in the feed and on any open screen. */

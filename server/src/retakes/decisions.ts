@@ -5,7 +5,7 @@ import { toTiyin } from '@portal/contract/money';
 import { MAX_AMOUNT_UZS } from '@portal/contract/payments';
 import { retakeNoteSchema } from '@portal/contract/retakes';
 import { addDays } from '@portal/contract/time';
-import { notify } from '../notifications';
+import { inEveryLanguage, notify } from '../notifications';
 import { formatMoney, raiseInvoice, type InvoiceRecord } from '../payments';
 import type { Tx } from '../platform/database/types';
 import { conflict } from '../platform/errors';
@@ -69,7 +69,7 @@ function noticeOf(application: Application, { decision, comment }: Decision, fee
     studentIds: [application.studentId],
     type: 'retake',
     targetRoute: '/retakes',
-    text: { uz: inLanguage('uz'), ru: inLanguage('ru'), en: inLanguage('en') },
+    text: inEveryLanguage(inLanguage),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Locale, Translated } from '@portal/contract/common';
 import { formatDay, formatMoment } from '@portal/contract/dayNames';
 import { timeOf, type Day } from '@portal/contract/time';
+import { inEveryLanguage } from '../notifications';
 import type { Change } from './announce';
 import type { LessonValues } from './tables';
 
@@ -19,12 +20,6 @@ const LABELS = {
   place: { uz: 'Xona', ru: 'Аудитория', en: 'Room' },
   teacher: { uz: 'Oʻqituvchi', ru: 'Преподаватель', en: 'Teacher' },
 } satisfies Record<string, Translated>;
-
-const inEveryLanguage = <T>(write: (locale: Locale) => T): Translated<T> => ({
-  uz: write('uz'),
-  ru: write('ru'),
-  en: write('en'),
-});
 
 export const placeOf = ({ room, building }: Pick<LessonValues, 'room' | 'building'>): string =>
   [room, building].filter(Boolean).join(', ');

@@ -41,7 +41,7 @@ export function replyCache({ db, clock }: Portal) {
     const known = stretches.get(key);
     if (known) return known;
     const json = jsonWithLessons(entriesOf(sources, from, to));
-    const reply = new PreparedJson(json, constants.Z_BEST_SPEED);
+    const reply = new PreparedJson(json);
     stretches.set(key, gzip ? reply.shrink() : reply);
     return reply;
   }

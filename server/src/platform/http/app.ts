@@ -4,11 +4,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyReply, type onRequestHookHandler } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { SERVER_TIME_HEADER, UTC_OFFSET_HEADER } from '@portal/contract/common';
 import { HOUR, MINUTE } from '@portal/contract/time';
@@ -101,7 +97,12 @@ export async function createApp(portal: Portal, parts: AppParts): Promise<{ app:
     frameworkErrors: (error, request, reply) => void onError(error, request, stamp(reply)),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's own serializer encodes, which takes zod four times as long as parsing.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(onError);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
   app.decorateRequest('studentId', '');

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { constants, gunzipSync, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest, onSendHookHandler } from 'fastify';
 
 const COMPRESS_FROM_BYTES = 1024;
@@ -16,7 +16,7 @@ export class PreparedJson {
 
   constructor(
     json: string | Buffer,
-    private readonly gzipLevel?: number,
+    private readonly gzipLevel = constants.Z_BEST_SPEED,
   ) {
     this.body = typeof json === 'string' ? Buffer.from(json) : json;
     this.etag = `W/"${hash('sha1', this.body, 'base64url')}"`;
