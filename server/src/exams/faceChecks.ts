@@ -3,12 +3,14 @@ import { faceVerdictSchema, type FaceFrames, type FaceVerdict } from '@portal/co
 import { SECOND, toIso } from '@portal/contract/time';
 import { checkFace, FaceCheckBusy, spendPrompt } from '../faces';
 import type { Tx } from '../platform/database/types';
+import { PortalError } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { startAttempt } from '../quizzes';
 import { keepFiles } from '../uploads';
 import { REFUSALS, requireCheckDue } from './admission';
 import { creditDelay } from './delay';
 import { saveFrames } from './frames';
+import { noteOutage } from './outages';
 import { endPause, flagAndGoOn, nextRecheck } from './rechecks';
 import {
   changeSitting,
@@ -80,7 +82,7 @@ async function judgeOrCredit(portal: Portal, key: SittingKey, given: FaceFrames,
       await portal.transaction(async (tx) =>
         creditDelay(portal, tx, await lockSitting(tx, key), span),
       );
-    }
+    } else if (!(error instanceof PortalError) || error.status >= 500) noteOutage(portal);
     throw error;
   }
 }

@@ -12,6 +12,7 @@ import { ATTEMPT_OWNER } from './faceChecks';
 import { forgetOldFrames, frameDaysOf } from './frames';
 import { warnOfMissingPhotos } from './missingPhotos';
 import { officeRoutes } from './officeRoutes';
+import { noteOutage } from './outages';
 import { watchOtherSignIns } from './presence';
 import { runRechecks } from './rechecks';
 import { seatLatePayers, unseatRetaker } from './schedule';
@@ -43,7 +44,14 @@ export const examsFeature: Feature = ({ student, office }, portal) => {
   });
   portal.events.on(retakeLapsed, (tx, retake) => unseatRetaker(portal, tx, retake));
 
-  portal.jobs.every(2 * SECOND, 'run exam re-checks', () => runRechecks(portal));
+  // A server that has just started was away until now.
+  noteOutage(portal);
+  portal.jobs.every(2 * SECOND, 'run exam re-checks', () =>
+    runRechecks(portal).catch((error: unknown) => {
+      noteOutage(portal);
+      throw error;
+    }),
+  );
   portal.jobs.every(MINUTE, 'seat late payers', () => seatLatePayers(portal));
   portal.jobs.every(HOUR, 'warn of missing photos', () => warnOfMissingPhotos(portal));
   portal.jobs.every(HOUR, 'forget old frames', () => forgetOldFrames(portal));

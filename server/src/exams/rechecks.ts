@@ -5,6 +5,7 @@ import { MINUTE, SECOND, toIso } from '@portal/contract/time';
 import type { Tx } from '../platform/database/types';
 import type { Portal } from '../platform/portal';
 import { holdAttempt, releaseAttempt } from '../quizzes';
+import { hadOutageSince } from './outages';
 import { changeSitting, lockSitting, writeLog, type LockedStanding } from './sittings';
 import { stateOf } from './standing';
 import { sittings, type StoredExam } from './tables';
@@ -43,12 +44,24 @@ export async function flagAndGoOn(portal: Portal, tx: Tx, standing: LockedStandi
   await endPause(portal, tx, standing);
 }
 
+/** Silence during our own outage is not the student's, so the re-check is asked for again. */
+async function expirePause(portal: Portal, tx: Tx, standing: LockedStanding, endedAt: string) {
+  const { sitting } = standing;
+  const unheard =
+    sitting.failures === 0 && hadOutageSince(portal, Date.parse(endedAt) - RECHECK_PAUSE);
+  if (!unheard) return flagAndGoOn(portal, tx, standing);
+  await endPause(portal, tx, standing);
+  await changeSitting(portal, tx, sitting, { recheckAt: endedAt });
+}
+
 /** Does whatever has come due for one sitting. */
 export async function advance(portal: Portal, tx: Tx, standing: LockedStanding): Promise<void> {
   const { sitting, attempt } = standing;
   const [now, nowIso] = [portal.clock.now(), portal.clock.iso()];
   // Also after a submission, which is no way out of a re-check.
-  if (sitting.pausedUntil && sitting.pausedUntil <= nowIso) await flagAndGoOn(portal, tx, standing);
+  if (sitting.pausedUntil && sitting.pausedUntil <= nowIso) {
+    await expirePause(portal, tx, standing, sitting.pausedUntil);
+  }
   if (!sitting.recheckAt || sitting.recheckAt > nowIso) return;
   const timeLeft = attempt ? Date.parse(attempt.deadline) - now : 0;
   if (stateOf(standing, now) !== 'inProgress' || timeLeft < QUIET_END) {

@@ -1,5 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { DAY, MINUTE, toIso } from '@portal/contract/time';
+import { noteOutage } from '../../src/exams/outages';
 import { NOW, ok, startUniversity } from '../support/server';
 import { framesFor, PHOTO } from './portraits';
 
@@ -128,6 +129,23 @@ test('a re-check pauses the exam; a pass resumes it, and silence flags it', asyn
   await me.at(35.5);
   expect([await answer(), (await me.exam()).flagged]).toEqual([200, true]);
   expect((await me.report()).log.at(-1)).toMatchObject({ reason: 'recheckUnanswered' });
+});
+
+test('a re-check that our own outage left unanswered is asked again, with no flag', async () => {
+  onTestFinished(() => {
+    uni.setTime(NOW);
+    noteOutage(uni.portal);
+  });
+  const me = await candidate({ exam: { recheckEverySec: 600 } });
+  await me.at(-1);
+  await me.check();
+  await me.at(16);
+  await me.at(17);
+  noteOutage(uni.portal);
+  await me.at(18.5);
+  expect(await me.exam()).toMatchObject({ flagged: false, pausedUntil: expect.any(String) });
+  await me.at(21);
+  expect((await me.exam()).flagged).toBe(true);
 });
 
 test('entering from another sign-in brings a re-check at once', async () => {
