@@ -1,4 +1,4 @@
-import type { Locale, Translated } from '@portal/contract/common';
+import type { Translated } from '@portal/contract/common';
 import { formatDay, formatMoment } from '@portal/contract/dayNames';
 import { timeOf, type Day } from '@portal/contract/time';
 import { inEveryLanguage } from '../notifications';
