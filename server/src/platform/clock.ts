@@ -3,6 +3,7 @@ import { dayOf, toIso, type Day } from '@portal/contract/time';
 /** The server's time. Rules read it here, never from Date or the database, so `--now` holds. */
 export class Clock {
   private shift = 0;
+  private written = { instant: NaN, text: '' };
 
   constructor(
     /** The university's distance from UTC, in milliseconds. */
@@ -21,8 +22,11 @@ export class Clock {
     return Date.now() + this.shift;
   }
 
+  /** Every reply asks, many within one millisecond. */
   iso(): string {
-    return toIso(this.now());
+    const instant = this.now();
+    if (instant !== this.written.instant) this.written = { instant, text: toIso(instant) };
+    return this.written.text;
   }
 
   today(): Day {

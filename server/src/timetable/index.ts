@@ -19,7 +19,7 @@ export {
 export { lessons } from './tables';
 
 export const timetableFeature: Feature = (routes, portal) => {
-  studentRoutes(routes.student, portal);
+  studentRoutes(routes.busyRead, portal);
   feedRoutes(routes, portal);
   lessonRoutes(routes.office, portal);
   holidayRoutes(routes.office, portal);

@@ -43,13 +43,16 @@ async function registerPlugins(app: Api) {
     transform: jsonSchemaTransform,
   });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  await app.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
-  app.addHook('onRoute', refuseFormsInPlaceOfJson);
   await app.register(staticFiles, { serve: false, cacheControl: false, preCompressed: true });
 }
 
 /** A scope whose every route passes the guard, and says so in the OpenAPI document. */
-async function guardedScope(app: Api, caller: 'student' | 'office', guard: onRequestHookHandler) {
+async function guardedScope(
+  app: Api,
+  caller: 'student' | 'office',
+  guard: onRequestHookHandler,
+  { forms = true } = {},
+) {
   let api = app;
   await app.register(
     async (scope: Api) => {
@@ -57,6 +60,10 @@ async function guardedScope(app: Api, caller: 'student' | 'office', guard: onReq
       scope.addHook('onRoute', (route) => {
         route.schema = { ...route.schema, security: [{ [caller]: [] }], tags: [caller] };
       });
+      if (forms) {
+        await scope.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
+        scope.addHook('onRoute', refuseFormsInPlaceOfJson);
+      }
       api = scope;
     },
     { prefix: caller === 'office' ? '/office' : '' },
@@ -117,10 +124,14 @@ export async function createApp(portal: Portal, parts: AppParts): Promise<{ app:
   const office = await guardedScope(app, 'office', (request, _reply, done) => {
     done(sameSecret(bearerToken(request), parts.officeKey) ? undefined : unauthorized());
   });
+  const busyRead = await guardedScope(app, 'student', parts.requireStudent, { forms: false });
   serviceRoutes(app, portal);
   if (portal.config.web) serveWebApp(app, portal);
   for (const feature of parts.features) {
-    feature({ open: app, student: student.api, office: office.api }, portal);
+    feature(
+      { open: app, student: student.api, busyRead: busyRead.api, office: office.api },
+      portal,
+    );
   }
   portal.jobs.every(HOUR, 'forget old writes', () => forgetOldWrites(portal));
   await app.ready();
