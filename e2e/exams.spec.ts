@@ -18,12 +18,15 @@ async function installCamera(page, pictures) {
       const { document } = globalThis;
       const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 480 });
       const paint = canvas.getContext('2d');
-      setInterval(() => {
+      await Promise.all(images.map(([, image]) => image.decode()));
+      const draw = () => {
         const prompt = document.querySelector('[data-testid=face-prompt]')?.textContent ?? '';
         const shown = images.find(([pose]) => prompt.includes(pose)) ?? images.at(-1);
         paint.fillRect(0, 0, 480, 480);
         if (shown) paint.drawImage(shown[1], 0, 0);
-      }, 100);
+      };
+      draw();
+      setInterval(draw, 100);
       return canvas.captureStream();
     };
   }, encoded);
@@ -94,6 +97,7 @@ test('acceptance 09: the watermark lies over the whole exam', async ({ page, uni
   await installCamera(page, { right: POSED.right, left: POSED.left, straight: POSED.straight });
   await signIn(page, uni, student, `/exam/${id}`);
   await page.getByTestId('begin-exam').click();
+  await page.waitForFunction(() => globalThis.document.querySelector('video')?.currentTime > 0.5);
   await page.getByTestId('enrol-own-photo').click();
   await expect(page.getByText('Your face is now')).toBeVisible(CHECK_TIME);
   await page.getByTestId('start-face-check').click();
