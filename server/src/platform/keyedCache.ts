@@ -19,9 +19,9 @@ export class KeyedCache<Value extends object> {
     });
   }
 
-  /** For hot paths, which skip the promise when they can. */
+  /** For hot paths, which skip the promise and the keeping of recency. */
   peek(key: string): Value | undefined {
-    return this.values.get(key);
+    return this.values.peek(key);
   }
 
   async get(key: string, load: () => Promise<Value>): Promise<Value> {

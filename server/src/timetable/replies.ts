@@ -38,7 +38,7 @@ export function replyCache({ db, clock }: Portal) {
     for (const { starts, ends } of sources.groups) {
       key += ` ${countBelow(ends, from + 1)} ${countBelow(starts, to)}`;
     }
-    const known = stretches.get(key);
+    const known = stretches.peek(key);
     if (known) return known;
     const json = jsonWithLessons(entriesOf(sources, from, to));
     const reply = new PreparedJson(json);

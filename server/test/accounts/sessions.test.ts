@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '@portal/contract/time';
 import { clientOf, NOW, ok, openSocket, PASSWORD, startUniversity } from '../support/server';
@@ -101,3 +103,14 @@ test('guessing stops at ten tries, without locking out the campus or the owner',
   uni.setTime(Date.parse(NOW) + 20 * MINUTE);
   await ok(login(victim.studentNo, PASSWORD));
 });
+
+test.each(['/events', '/health', '/timetable', '/nowhere'])(
+  'a socket that %s does not take is answered and closed',
+  async (path) => {
+    const connection = connect(Number(new URL(uni.url).port), '127.0.0.1');
+    connection.write(
+      `GET ${path} HTTP/1.1\r\nHost: x\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n`,
+    );
+    expect(await text(connection)).toMatch(/^HTTP\/1.1 (200|401|404) /);
+  },
+);

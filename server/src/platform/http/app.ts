@@ -42,8 +42,17 @@ async function registerPlugins(app: Api) {
     },
     transform: jsonSchemaTransform,
   });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(staticFiles, { serve: false, cacheControl: false, preCompressed: true });
+}
+
+// These two add hooks to every request of a scope, so only the scopes that need them have them.
+async function acceptForms(scope: Api) {
+  await scope.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
+  scope.addHook('onRoute', refuseFormsInPlaceOfJson);
+}
+
+async function acceptSockets(scope: Api) {
+  await scope.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
 }
 
 /** A scope whose every route passes the guard, and says so in the OpenAPI document. */
@@ -51,7 +60,7 @@ async function guardedScope(
   app: Api,
   caller: 'student' | 'office',
   guard: onRequestHookHandler,
-  { forms = true } = {},
+  abilities: ((scope: Api) => Promise<void>)[] = [],
 ) {
   let api = app;
   await app.register(
@@ -60,10 +69,7 @@ async function guardedScope(
       scope.addHook('onRoute', (route) => {
         route.schema = { ...route.schema, security: [{ [caller]: [] }], tags: [caller] };
       });
-      if (forms) {
-        await scope.register(multipart, { limits: { fields: 20, fieldSize: 4096, parts: 40 } });
-        scope.addHook('onRoute', refuseFormsInPlaceOfJson);
-      }
+      for (const add of abilities) await add(scope);
       api = scope;
     },
     { prefix: caller === 'office' ? '/office' : '' },
@@ -116,15 +122,21 @@ export async function createApp(portal: Portal, parts: AppParts): Promise<{ app:
   app.decorateRequest('sessionId', '');
   app.addHook('onSend', (request, reply, payload, done) => {
     if (!stamp(reply).hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // Node lets go of a connection that asks for an upgrade, so a plain reply must end it.
+    if (request.headers.upgrade) reply.raw.once('finish', () => request.raw.socket.destroySoon());
     prepareJsonReads.call(app, request, reply, payload, done);
   });
   await registerPlugins(app);
 
-  const student = await guardedScope(app, 'student', parts.requireStudent);
-  const office = await guardedScope(app, 'office', (request, _reply, done) => {
+  const student = await guardedScope(app, 'student', parts.requireStudent, [
+    acceptForms,
+    acceptSockets,
+  ]);
+  const requireOffice: onRequestHookHandler = (request, _reply, done) => {
     done(sameSecret(bearerToken(request), parts.officeKey) ? undefined : unauthorized());
-  });
-  const busyRead = await guardedScope(app, 'student', parts.requireStudent, { forms: false });
+  };
+  const office = await guardedScope(app, 'office', requireOffice, [acceptForms]);
+  const busyRead = await guardedScope(app, 'student', parts.requireStudent);
   serviceRoutes(app, portal);
   if (portal.config.web) serveWebApp(app, portal);
   for (const feature of parts.features) {

@@ -24,7 +24,7 @@ export interface Routes {
   open: Api;
   /** These need a student's access token. */
   student: Api;
-  /** Like `student`, less the form parser, whose hooks run on every request of its scope. */
+  /** Like `student`, less forms and sockets, whose hooks run on every request of a scope. */
   busyRead: Api;
   /** These lie under /office and need the office key. */
   office: Api;
