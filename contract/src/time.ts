@@ -39,5 +39,13 @@ export const weekdayOf = (day: Day): number => new Date(startOfDay(day, 0)).getU
 
 export const mondayOf = (day: Day): Day => addDays(day, 1 - weekdayOf(day));
 
+export const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
+
+/** The first day of the next or the previous month. */
+export const shiftMonth = (day: Day, by: 1 | -1): Day =>
+  firstOfMonth(addDays(firstOfMonth(day), by > 0 ? 31 : -1));
+
+export const lastOfMonth = (day: Day): Day => addDays(shiftMonth(day, 1), -1);
+
 /** A Date whose local fields read as the given day, for libraries that format local dates. */
 export const asLocalDate = (day: Day): Date => new Date(`${day}T12:00`);

@@ -40,6 +40,9 @@ export const lessonSchema = z.object({
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 
+export const placeOf = ({ room, building }: Pick<Lesson, 'room' | 'building'>): string =>
+  [room, building].filter(Boolean).join(', ');
+
 export const lessonListSchema = z.object({ lessons: z.array(lessonSchema) });
 
 export const holidaySchema = z.object({

@@ -1,9 +1,9 @@
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Locale, Translated } from '@portal/contract/common';
 import { HOUR, SECOND } from '@portal/contract/time';
-import type { LessonType } from '@portal/contract/timetable';
+import { placeOf, type LessonType } from '@portal/contract/timetable';
 import type { Entry } from './groupTimetable';
-import { cancelledLabel, placeOf } from './noticeTexts';
+import { cancelledLabel } from './noticeTexts';
 
 const CALENDAR_NAME: Translated = { uz: 'Dars jadvali', ru: 'Расписание', en: 'Timetable' };
 

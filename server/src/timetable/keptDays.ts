@@ -1,4 +1,13 @@
-import { addDays, dayOf, mondayOf, startOfDay, type Day } from '@portal/contract/time';
+import {
+  addDays,
+  dayOf,
+  firstOfMonth,
+  lastOfMonth,
+  mondayOf,
+  shiftMonth,
+  startOfDay,
+  type Day,
+} from '@portal/contract/time';
 import { UPCOMING_DAYS } from '@portal/contract/timetable';
 import { isInForce, semesterOn } from '../academics';
 import type { Clock } from '../platform/clock';
@@ -10,8 +19,6 @@ import type { Sources } from './timetableCache';
 /** So that a phone that stays offline for a week still knows its next 14 days. */
 const SPARE_DAYS = 7;
 
-const monthStart = (day: Day): Day => `${day.slice(0, 8)}01`;
-const monthEnd = (day: Day): Day => addDays(monthStart(addDays(monthStart(day), 31)), -1);
 const later = (one: Day, other: Day): Day => (one > other ? one : other);
 
 /** The own group's semester by the office's dates. Once it has ended, it takes in the next. */
@@ -30,8 +37,8 @@ function spanOfLessons(sources: Sources, clock: Clock): Days | undefined {
   const dawn = (day: Day) => startOfDay(day, clock.utcOffset);
   const near = entriesOf(
     sources,
-    dawn(monthStart(addDays(today, -HALF_YEAR_DAYS))),
-    dawn(addDays(monthEnd(addDays(today, HALF_YEAR_DAYS)), 1)),
+    dawn(firstOfMonth(addDays(today, -HALF_YEAR_DAYS))),
+    dawn(shiftMonth(addDays(today, HALF_YEAR_DAYS), 1)),
   );
   const midnight = dawn(today);
   const anchor = near.find(({ slot }) => slot.startsAt >= midnight) ?? near.at(-1);
@@ -49,13 +56,13 @@ function spanOfLessons(sources: Sources, clock: Clock): Days | undefined {
 export function keptDays(sources: Sources, clock: Clock): Days {
   const today = clock.today();
   const semester = datedSemester(sources, clock) ?? spanOfLessons(sources, clock);
-  const from = semester && semester.from <= today ? semester.from : monthStart(today);
+  const from = semester && semester.from <= today ? semester.from : firstOfMonth(today);
 
   const lookout = addDays(today, UPCOMING_DAYS);
   const resumes = entriesOf(sources, startOfDay(lookout, clock.utcOffset)).find(
     ({ pattern }) => pattern.details.status === 'scheduled',
   );
   const resumesOn = resumes ? dayOf(resumes.slot.startsAt, clock.utcOffset) : lookout;
-  const to = later(semester?.to ?? today, monthEnd(addDays(resumesOn, SPARE_DAYS)));
+  const to = later(semester?.to ?? today, lastOfMonth(addDays(resumesOn, SPARE_DAYS)));
   return { from: mondayOf(from), to: addDays(mondayOf(to), 6) };
 }

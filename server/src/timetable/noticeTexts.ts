@@ -1,6 +1,7 @@
 import type { Translated } from '@portal/contract/common';
 import { formatDay, formatMoment } from '@portal/contract/dayNames';
 import { timeOf, type Day } from '@portal/contract/time';
+import { placeOf } from '@portal/contract/timetable';
 import { inEveryLanguage } from '../notifications';
 import type { Change } from './announce';
 import type { LessonValues } from './tables';
@@ -20,9 +21,6 @@ const LABELS = {
   place: { uz: 'Xona', ru: 'Аудитория', en: 'Room' },
   teacher: { uz: 'Oʻqituvchi', ru: 'Преподаватель', en: 'Teacher' },
 } satisfies Record<string, Translated>;
-
-export const placeOf = ({ room, building }: Pick<LessonValues, 'room' | 'building'>): string =>
-  [room, building].filter(Boolean).join(', ');
 
 function titleOf({ kind, lesson, before = lesson }: Change): Translated {
   if (kind !== 'changed') return TITLES[kind];

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { placeOf } from '@portal/contract/timetable';
 import { useFormat } from '@/hooks/useFormat';
 import { moveBetween } from '@/utils/timetable/agenda';
 import type { TimedLesson } from '@/utils/timetable/schedule';
-import { joinWords, placeOf } from '@/utils/timetable/wording';
+import { joinWords } from '@/utils/timetable/wording';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeading } from './CardHeading';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import type { Lesson } from '@portal/contract/timetable';
-import { placeOf } from '@/utils/timetable/wording';
+import { placeOf, type Lesson } from '@portal/contract/timetable';
 import { Changed } from './Changed';
 
 /** Inside a line of text: the room and building, and what they were before a change. */

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { MINUTE, timeOf } from '@portal/contract/time';
+import { placeOf } from '@portal/contract/timetable';
 import type { Reminder } from '../reminders';
 import { isHeld, type Schedule } from './schedule';
-import { joinWords, placeOf } from './wording';
+import { joinWords } from './wording';
 
 /** A reminder for each lesson still to be held. A null lead turns them off. */
 export function lessonReminders(

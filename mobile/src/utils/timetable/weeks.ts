@@ -1,4 +1,11 @@
-import { addDays, daysBetween, mondayOf, type Day } from '@portal/contract/time';
+import {
+  addDays,
+  daysBetween,
+  firstOfMonth,
+  lastOfMonth,
+  mondayOf,
+  type Day,
+} from '@portal/contract/time';
 import { nextLessonsOf, type Agenda } from './agenda';
 import type { Schedule } from './schedule';
 
@@ -14,15 +21,10 @@ export function weekOf(schedule: Schedule, day: Day): Day[] {
 export const weeksBetween = (from: Day, to: Day): number =>
   daysBetween(mondayOf(from), mondayOf(to)) / 7;
 
-export const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
-
-export const shiftMonth = (day: Day, by: 1 | -1): Day =>
-  firstOfMonth(addDays(firstOfMonth(day), by > 0 ? 31 : -1));
-
 /** The whole weeks, Monday to Sunday, that a day's month touches. */
 export function monthGrid(day: Day): Day[][] {
   const first = firstOfMonth(day);
-  const rows = weeksBetween(first, addDays(shiftMonth(day, 1), -1)) + 1;
+  const rows = weeksBetween(first, lastOfMonth(day)) + 1;
   return Array.from({ length: rows }, (_, row) => daysFrom(addDays(mondayOf(first), row * 7), 7));
 }
 

@@ -9,9 +9,6 @@ import { nearness } from './weeks';
 export const joinWords = (parts: readonly (string | null | undefined)[], separator = ' · ') =>
   parts.filter(Boolean).join(separator);
 
-export const placeOf = ({ room, building }: Pick<Lesson, 'room' | 'building'>): string =>
-  joinWords([room, building], ', ');
-
 /** A teacher to add to the end of a line, with initials kept beside the name. */
 export const andTeacher = ({ teacherName }: Lesson): string =>
   teacherName && ` · ${teacherName.replaceAll('. ', '.\u00A0')}`;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Day } from '@portal/contract/time';
+import { firstOfMonth, shiftMonth, type Day } from '@portal/contract/time';
 import { useFormat } from '@/hooks/useFormat';
 import type { Schedule } from '@/utils/timetable/schedule';
-import { firstOfMonth, monthGrid, shiftMonth } from '@/utils/timetable/weeks';
+import { monthGrid } from '@/utils/timetable/weeks';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { DayCell } from './DayCell';

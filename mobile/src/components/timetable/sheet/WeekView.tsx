@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addDays, mondayOf, type Day } from '@portal/contract/time';
+import { addDays, firstOfMonth, mondayOf, type Day } from '@portal/contract/time';
 import type { CachedRead } from '@/hooks/useCachedRead';
 import { useFormat } from '@/hooks/useFormat';
 import { showDay } from '@/hooks/useTimetableSheet';
 import type { Format } from '@/utils/format';
 import type { Agenda } from '@/utils/timetable/agenda';
 import type { Schedule } from '@/utils/timetable/schedule';
-import { firstOfMonth, weekOf, weeksBetween } from '@/utils/timetable/weeks';
+import { weekOf, weeksBetween } from '@/utils/timetable/weeks';
 import { Button } from '../../Button';
 import { ReadStatus } from '../../ReadStatus';
 import { RoundButton } from '../../RoundButton';
