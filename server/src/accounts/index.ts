@@ -6,7 +6,7 @@ import { forgetExpiredSessions } from './sessions';
 import { studentRoutes } from './studentRoutes';
 import { studentsImport } from './studentsImport';
 
-export { isSessionOpen } from './sessions';
+export { isSessionOpen, signOut } from './sessions';
 export { studentGuard } from './studentGuard';
 
 export const accountsFeature: Feature = (routes, portal) => {

@@ -2,6 +2,7 @@ import { and, eq, gt, lt, or, type SQL } from 'drizzle-orm';
 import type { Tokens } from '@portal/contract/accounts';
 import { DAY, MINUTE, toIso } from '@portal/contract/time';
 import { SESSIONS_ENDED } from '../live';
+import { isAnyOf } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
 import { unauthorized } from '../platform/http/bearer';
 import type { Portal } from '../platform/portal';
@@ -56,6 +57,9 @@ export async function endSessions(portal: Portal, tx: Tx, which: SQL): Promise<v
   const ended = await tx.delete(sessions).where(which).returning({ id: sessions.studentId });
   await portal.signals.send(tx, SESSIONS_ENDED, [...new Set(ended.map(({ id }) => id))]);
 }
+
+export const signOut = (portal: Portal, tx: Tx, sessionIds: readonly string[]): Promise<void> =>
+  endSessions(portal, tx, isAnyOf(sessions.id, sessionIds));
 
 export async function forgetExpiredSessions({ db, clock }: Portal): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, clock.iso()));

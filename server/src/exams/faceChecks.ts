@@ -11,6 +11,7 @@ import { REFUSALS, requireCheckDue } from './admission';
 import { creditDelay } from './delay';
 import { saveFrames } from './frames';
 import { noteOutage } from './outages';
+import { signOutOthers } from './presence';
 import { endPause, flagAndGoOn, nextRecheck } from './rechecks';
 import {
   changeSitting,
@@ -114,6 +115,7 @@ export async function takeFaceCheck(
     await creditDelay(portal, tx, standing, { from: arrivedAt, to: portal.clock.now() });
     if (!passed) return countFailure(portal, tx, standing);
     await changeSitting(portal, tx, sitting, { sessionId });
+    await signOutOthers(portal, tx, key, sessionId);
     if (sitting.testId) await passRecheck(portal, tx, standing, arrivedAt);
     else await admit(portal, tx, standing);
   });

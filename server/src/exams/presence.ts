@@ -1,10 +1,11 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { ExamEvent } from '@portal/contract/exams';
+import { signOut } from '../accounts';
 import type { Tx } from '../platform/database/types';
 import { found } from '../platform/errors';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
-import { advance } from './rechecks';
+import { advance, askForRecheck } from './rechecks';
 import {
   changeSitting,
   isLogOf,
@@ -36,16 +37,34 @@ export async function noteEvent(
   if (entryId || (await tx.$count(examLog, isLogOf(key))) < MAX_LOG_ENTRIES) {
     await writeLog(portal, tx, key, kind, { happenedAt: at, otherDevice }, { id: entryId });
   }
-  if (otherDevice && !sitting.pausedUntil) {
-    await changeSitting(portal, tx, sitting, { recheckAt: portal.clock.iso() });
-    await advance(portal, tx, standing);
+  if (!otherDevice || sitting.pausedUntil) return;
+  const seesQuestions = kind === 'entered' || kind === 'returned';
+  if (seesQuestions && stateOf(standing, portal.clock.now()) === 'inProgress') {
+    return askForRecheck(portal, tx, standing);
   }
+  await changeSitting(portal, tx, sitting, { recheckAt: portal.clock.iso() });
+  await advance(portal, tx, standing);
+}
+
+const firstReadId = ({ examId }: SittingKey, sessionId: string) => `${examId} ${sessionId}`;
+
+/** A pass ends the pause on every phone, so the others that asked for the questions are signed out. */
+export async function signOutOthers(portal: Portal, tx: Tx, key: SittingKey, sessionId: string) {
+  const prefix = firstReadId(key, '');
+  const entries = await tx
+    .select({ id: examLog.id })
+    .from(examLog)
+    .where(and(isLogOf(key), eq(examLog.kind, 'entered')));
+  const others = entries
+    .filter(({ id }) => id.startsWith(prefix) && id !== firstReadId(key, sessionId))
+    .map(({ id }) => id.slice(prefix.length));
+  await signOut(portal, tx, others);
 }
 
 /** Once for each sign-in, so that a student whose new phone fails its re-check can still go on. */
 async function noteFirstRead(portal: Portal, tx: Tx, key: SittingKey, sessionId: string) {
   if (stateOf(await lockSitting(tx, key), portal.clock.now()) !== 'inProgress') return;
-  const entryId = `${key.examId} ${sessionId}`;
+  const entryId = firstReadId(key, sessionId);
   if ((await tx.$count(examLog, eq(examLog.id, entryId))) > 0) return;
   await noteEvent(portal, tx, key, sessionId, { kind: 'entered', at: portal.clock.iso() }, entryId);
 }

@@ -12,7 +12,7 @@ import { sittings, type StoredExam } from './tables';
 
 const LONGEST_USUAL_GAP = 20 * MINUTE;
 const USUAL_GAPS_IN_EXAM = 3;
-/** No pause begins this near the deadline, so that answers which it held up still arrive. */
+/** No random pause begins this near the deadline, so that answers which it held up still arrive. */
 const QUIET_END = RECHECK_PAUSE + MINUTE;
 
 export function nextRecheck({ clock }: Portal, exam: StoredExam): string {
@@ -27,6 +27,11 @@ export async function pauseUntil(portal: Portal, tx: Tx, { sitting }: LockedStan
   const pausedUntil = toIso(end);
   await holdAttempt(portal, tx, sitting.testId as string, { until: pausedUntil });
   await changeSitting(portal, tx, sitting, { pausedUntil, recheckAt: null });
+}
+
+export async function askForRecheck(portal: Portal, tx: Tx, standing: LockedStanding) {
+  await writeLog(portal, tx, standing.sitting, 'recheckDue');
+  await pauseUntil(portal, tx, standing, portal.clock.now() + RECHECK_PAUSE);
 }
 
 export async function endPause(portal: Portal, tx: Tx, { exam, sitting }: LockedStanding) {
@@ -67,8 +72,7 @@ export async function advance(portal: Portal, tx: Tx, standing: LockedStanding):
   if (stateOf(standing, now) !== 'inProgress' || timeLeft < QUIET_END) {
     return changeSitting(portal, tx, sitting, { recheckAt: null });
   }
-  await writeLog(portal, tx, sitting, 'recheckDue');
-  await pauseUntil(portal, tx, standing, now + RECHECK_PAUSE);
+  await askForRecheck(portal, tx, standing);
 }
 
 /** The server's own clock drives this, so an app that stays silent is paused and flagged too. */

@@ -36,11 +36,14 @@ export interface LockedStanding extends Standing {
 export async function lockSitting(tx: Tx, key: SittingKey): Promise<LockedStanding> {
   const { examId, studentId } = key;
   const exam = found(await selectExam(tx, examId).for('key share'), 'exam');
-  const rows = await tx
-    .insert(sittings)
-    .values({ examId, studentId })
-    .onConflictDoUpdate({ target: [sittings.examId, sittings.studentId], set: { examId } })
-    .returning();
+  // A retake's sitting is its paid seat, which must not return once a refund has taken it.
+  const rows = exam.isRetake
+    ? await tx.select().from(sittings).where(isSitting(key)).for('update')
+    : await tx
+        .insert(sittings)
+        .values({ examId, studentId })
+        .onConflictDoUpdate({ target: [sittings.examId, sittings.studentId], set: { examId } })
+        .returning();
   const sitting = found(rows, 'exam');
   const [attempt = null] = sitting.testId
     ? await tx.select(ATTEMPT_FIELDS).from(attempts).where(eq(attempts.id, sitting.testId))

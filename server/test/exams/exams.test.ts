@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, MINUTE, toIso } from '@portal/contract/time';
 import { noteOutage } from '../../src/exams/outages';
 import { NOW, ok, startUniversity } from '../support/server';
@@ -170,6 +170,28 @@ test('another sign-in that does not announce itself is paused and logged too, on
   expect((await me.report()).flags).toBe(1);
 });
 
+test('another sign-in in the last minutes is paused too, and flagged unless it passes', async () => {
+  const me = await candidate({ exam: { recheckEverySec: 40_000 } });
+  await me.at(50);
+  const testPath = `/tests/${(await me.check()).exam.testId}`;
+  await me.at(59);
+  const other = await uni.signIn(me.student.studentNo);
+  expect(await ok(other.get(testPath))).toMatchObject({ held: true, questions: [] });
+  await me.at(62);
+  expect(await me.report()).toMatchObject({ state: 'submitted', flags: 1 });
+});
+
+test('a pass on one phone does not open the questions to the other that entered', async () => {
+  const me = await candidate({ exam: { recheckEverySec: 40_000 } });
+  await me.at(1);
+  const testPath = `/tests/${(await me.check()).exam.testId}`;
+  const helper = await uni.signIn(me.student.studentNo);
+  await ok(helper.get(testPath));
+  expect((await me.check()).outcome).toBe('pass');
+  expect((await ok(me.student.get(testPath))).questions).toHaveLength(2);
+  expect((await helper.get(testPath)).status).toBe(401);
+});
+
 test('a busy server costs no attempt, and only its own delay extends the deadline', async () => {
   const both = [await candidate(), await candidate()];
   for (const me of both) await me.at(20);
@@ -220,8 +242,8 @@ test('a missing photo and a bar by absences are told beforehand', async () => {
 });
 
 /** A student who failed Algebra, and whose retake is approved and seated at its exam. */
-async function retaker({ feeUzs = 1000, exam = {} } = {}) {
-  const me = await candidate({ photo: false, exam: { isRetake: true, ...exam } });
+async function retaker({ feeUzs = 1000, exam = {}, photo = false } = {}) {
+  const me = await candidate({ photo, exam: { isRetake: true, ...exam } });
   const { studentNo } = me.student;
   expect((await me.student.get(me.path)).status).toBe(404);
   await ok(uni.importFile('grades', [{ studentNo, subject: 'Algebra', semester: 1, score: 40 }]));
@@ -252,6 +274,18 @@ test('a refund takes the seat at the retake exam away, and paying again gives it
   expect([(await me.student.get(me.path)).status, await inTimetable()]).toEqual([404, false]);
   await pay('2');
   expect([await seatedAt(), await inTimetable()]).toEqual([me.created.id, true]);
+});
+
+test('a face check under way during the refund does not bring the seat back', async () => {
+  const { me, refund } = await retaker({ photo: true });
+  await me.at(-5);
+  const frames = framesFor(await ok(me.prompt()), black);
+  // A failed check's frames are written between its verdict and its transaction.
+  const { files } = uni.portal;
+  const write = files.write.bind(files);
+  vi.spyOn(files, 'write').mockImplementationOnce((...file) => refund().then(() => write(...file)));
+  expect((await me.student.post(`${me.path}/check`, frames)).status).toBe(404);
+  expect((await ok(office.get(`/office${me.path}`))).students).toEqual([]);
 });
 
 test('a free retake that is rejected after all loses its seat', async () => {
