@@ -11,7 +11,7 @@ import { applyUpdate, viewOf, type MarkUpdate, type MarkValues } from './markUpd
 import { marks, registerChanges, type Mark, type MarkChange, type Source } from './tables';
 
 const LESSONS_PER_BATCH = 400;
-/** An import in which most changes are older than this is a load of history. */
+/** An import in which most changes are older than this loads history, and tells of none so old. */
 const HISTORY_AGE = 7 * DAY;
 const ANNOUNCED_AGE = 30 * DAY;
 const VALUE_FIELDS = [
@@ -118,7 +118,7 @@ export async function markLessons<Lesson extends Edit['lesson']>(
   const [historyEnds, announcedFrom] = [ago(HISTORY_AGE), ago(ANNOUNCED_AGE)];
   const counts = { created: 0, updated: 0, unchanged: 0 };
   const studentIds = new Set<string>();
-  const absences: NewAbsence[] = [];
+  const absences: (NewAbsence & { isOld: boolean })[] = [];
   let oldEdits = 0;
   let lessonsDone = 0;
 
@@ -132,9 +132,10 @@ export async function markLessons<Lesson extends Edit['lesson']>(
     for (const { studentId, lesson, before, after } of edits) {
       counts[before ? 'updated' : 'created']++;
       studentIds.add(studentId);
-      if (lesson.start < historyEnds) oldEdits++;
+      const isOld = lesson.start < historyEnds;
+      if (isOld) oldEdits++;
       if (isUnexcused(after) && !isUnexcused(before) && lesson.start >= announcedFrom) {
-        absences.push({ studentId, lessonId: lesson.id });
+        absences.push({ studentId, lessonId: lesson.id, isOld });
       }
     }
     marking.onProgress?.((lessonsDone += batch.length));
@@ -142,7 +143,7 @@ export async function markLessons<Lesson extends Edit['lesson']>(
 
   const isHistory =
     marking.source !== 'register' && oldEdits > (counts.created + counts.updated) / 2;
-  if (!isHistory) await announceAbsences(portal, tx, absences);
+  await announceAbsences(portal, tx, isHistory ? absences.filter(({ isOld }) => !isOld) : absences);
   await tellStudents(portal, tx, [...studentIds], 'attendance');
   return counts;
 }

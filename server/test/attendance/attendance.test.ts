@@ -287,13 +287,11 @@ describe('notices', () => {
     ]);
   });
 
-  test('a load of history tells nothing, and the next day of the same file does', async () => {
-    const rows = daily(20);
+  test('a load of history tells only of its last week', async () => {
+    const rows = [...daily(20, {}, '2027-02-01'), ...daily(1)];
     const student = await studentWith(uni, rows);
-    await ok(student.importMarks(rows.slice(0, -1)));
-    expect(await student.notices()).toEqual([]);
     await ok(student.importMarks(rows));
-    expect(await student.notices()).toMatchObject([{ type: 'absence' }]);
+    expect(await student.notices()).toMatchObject([{ body: expect.stringMatching(/8 February/) }]);
   });
 });
 
