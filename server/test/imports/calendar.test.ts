@@ -133,6 +133,52 @@ describe('recurrence', () => {
     ]);
   });
 
+  test('added dates join the rule, each once, unless they are excepted', async () => {
+    const series = event(
+      ...startsIn('Asia/Tashkent', '20270209T100000'),
+      'RRULE:FREQ=WEEKLY;COUNT=2',
+      'RDATE:20270216T050000Z,20270211T090000Z,20270212T090000Z',
+      'RDATE;TZID=Europe/Moscow:20270213T100000',
+      'RDATE;VALUE=DATE:20270218',
+      'RDATE;VALUE=PERIOD:20270219T080000/PT2H,20270220T080000/20270220T083000',
+      'EXDATE:20270212T090000Z',
+    );
+    const rows = await lessons(series);
+    expect(rows.map(({ date, start, end }) => `${date.slice(8)} ${start}-${end}`).sort()).toEqual([
+      '09 10:00-11:20',
+      '11 14:00-15:20',
+      '13 12:00-13:20',
+      '16 10:00-11:20',
+      '18 10:00-11:20',
+      '19 08:00-10:00',
+      '20 08:00-08:30',
+    ]);
+    expect(new Set(rows.map(({ id }) => id)).size).toBe(rows.length);
+  });
+
+  test('a change to this and future occurrences holds until the next such change', async () => {
+    const series = event(...TUESDAY, 'RRULE:FREQ=WEEKLY;COUNT=6', 'LOCATION:408');
+    const from = (stamp) => `RECURRENCE-ID;RANGE=THISANDFUTURE:${stamp}T050000Z`;
+    const changes = [
+      event(from('20270316'), 'STATUS:CANCELLED'),
+      event(from('20270216'), 'DTSTART:20270217T090000Z', 'DURATION:PT1H', 'LOCATION:101'),
+      event('RECURRENCE-ID:20270302T050000Z', 'DTSTART:20270304T050000Z', 'DURATION:PT1H'),
+    ];
+    const ids = (await lessons(series)).map(({ id }) => id);
+    const changed = await lessons(series, ...changes);
+    expect(changed.sort((a, b) => a.id.localeCompare(b.id))).toMatchObject([
+      { id: ids[0], date: '2027-02-09', start: '10:00', room: '408' },
+      { id: ids[1], date: '2027-02-17', start: '14:00', end: '15:00', room: '101' },
+      { id: ids[2], date: '2027-02-24', start: '14:00', end: '15:00', room: '101' },
+      { id: ids[3], date: '2027-03-04', start: '10:00' },
+      { id: ids[4], date: '2027-03-10', start: '14:00', status: 'scheduled' },
+      { id: ids[5], status: 'cancelled' },
+    ]);
+
+    const newRule = event(from('20270216'), ...TUESDAY, 'RRULE:FREQ=DAILY;COUNT=2');
+    expect(await firstProblem(calendar(series, newRule))).toMatchObject({ column: 'RRULE' });
+  });
+
   test('the latest version of an event stands', async () => {
     const newer = event(...TUESDAY, 'SEQUENCE:2', 'STATUS:CANCELLED');
     expect(await lessons(newer, event(...TUESDAY))).toMatchObject([{ status: 'cancelled' }]);
@@ -140,11 +186,18 @@ describe('recurrence', () => {
 });
 
 test.each([
-  [[...TUESDAY, 'RDATE:20270211T050000Z'], 'RDATE', /RDATE is not supported/],
+  [[...TUESDAY, 'RDATE:20270230T050000Z'], 'RDATE', /not a date/],
+  [[...TUESDAY, 'RDATE;VALUE=PERIOD:20270211T050000Z/PX'], 'RDATE', /not a date/],
+  [[...TUESDAY, 'EXRULE:FREQ=DAILY'], 'EXRULE', /EXRULE is not supported/],
+  [
+    [...TUESDAY, 'RECURRENCE-ID;RANGE=THISANDPRIOR:20270209T050000Z'],
+    'RECURRENCE-ID',
+    /THISANDPRIOR/,
+  ],
   [
     [...TUESDAY, 'RECURRENCE-ID;RANGE=THISANDFUTURE:20270209T050000Z'],
     'RECURRENCE-ID',
-    /THISANDFUTURE/,
+    /THISANDFUTURE .* series/,
   ],
   [[...TUESDAY, 'RRULE:FREQ=WEEKLY', 'RRULE:FREQ=MONTHLY'], 'RRULE', /second RRULE/],
   [startsIn('Mars/Olympus', '20270209T100000'), 'DTSTART', /"Mars\/Olympus" is unknown/],
@@ -162,6 +215,11 @@ test.each([
 ])('%j is refused by name', async (lines, column, cause) => {
   const problem = await firstProblem(calendar(event(...lines)));
   expect(problem).toMatchObject({ column, cause: expect.stringMatching(cause) });
+});
+
+test('a flood of added dates is refused', async () => {
+  const flood = event(...TUESDAY, `RDATE:${Array(5001).fill('20270211')}`);
+  expect((await firstProblem(calendar(flood))).cause).toMatch(/over 5000 times/);
 });
 
 test('a calendar that is cut short is refused', async () => {

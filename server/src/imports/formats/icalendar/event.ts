@@ -9,14 +9,19 @@ import { lineNamed, refuseLine, type EventLines, type Line } from './lines';
 const TEXTS = ['SUMMARY', 'LOCATION'];
 const TIMES = ['DTSTART', 'DTEND', 'EXDATE', 'RECURRENCE-ID'];
 const AT_MOST_ONCE = [...TEXTS, 'DTSTART', 'DTEND', 'DURATION', 'RECURRENCE-ID', 'RRULE'];
-const UNSUPPORTED = ['RDATE', 'EXRULE'];
 const STAMP = /^(\d{4})(\d\d)(\d\d)(T([01]\d|2[0-3])[0-5]\d[0-5]\dZ?)?$/;
 const DURATION = /^\+?P(?=.*\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?$/;
 const RULE_PART =
   /^(FREQ=[A-Z]+|UNTIL=\d{8}(T\d{6}Z?)?|(COUNT|INTERVAL)=0*[1-9]\d*|WKST=[A-Z]{2}|BY(DAY|MONTHDAY|YEARDAY|WEEKNO|MONTH|SETPOS|HOUR|MINUTE|SECOND)=[-+,\w]+)$/;
 const TOO_OFTEN = /^FREQ=(SECOND|MINUTE|HOUR)LY|^BY(SECOND|MINUTE)=.*,/;
 const GUESSED_ZONE = /^(tzone:|Customized Time Zone|\(no TZ)/;
-const LIST_EACH = 'export the calendar with each lesson as an event of its own';
+export const LIST_EACH = 'export the calendar with each lesson as an event of its own';
+
+export interface AddedDate {
+  line: Line;
+  /** Not read until it is needed, so that a flood of dates is refused quickly. */
+  read(): { start: number; end?: number };
+}
 
 export interface CalendarEvent {
   row: number;
@@ -24,6 +29,10 @@ export interface CalendarEvent {
   cancelled: boolean;
   sequence: number;
   rule: Line | undefined;
+  /** Its RDATEs, one for each date. */
+  added: AddedDate[];
+  /** Whether its change to one occurrence holds for the later ones too. */
+  onwards: boolean;
   parsed: VEvent;
 }
 
@@ -61,9 +70,6 @@ function isRealStamp(stamp: string): boolean {
 }
 
 function timeLine(line: Line, usualZone: string): string {
-  if (/;RANGE=/i.test(line.parameters)) {
-    throw refuseLine(line, `RANGE=THISANDFUTURE is not supported; ${LIST_EACH}`);
-  }
   const value = line.value.toUpperCase().replaceAll(' ', '');
   const bad = value.split(',').find((stamp) => !isRealStamp(stamp));
   if (bad !== undefined) throw refuseLine(line, `"${bad.slice(0, 40)}" is not a date or a time`);
@@ -87,11 +93,33 @@ function ruleLine(line: Line): string {
 
 function checkedLine(line: Line, usualZone: string): string[] {
   const { name, value } = line;
-  if (UNSUPPORTED.includes(name)) throw refuseLine(line, `${name} is not supported; ${LIST_EACH}`);
+  if (name === 'EXRULE') throw refuseLine(line, `${name} is not supported; ${LIST_EACH}`);
   if (name === 'DURATION' && !DURATION.test(value)) throw refuseLine(line, 'it is not a duration');
   if (name === 'RRULE') return [ruleLine(line)];
   if (TIMES.includes(name)) return [timeLine(line, usualZone)];
   return name === 'DURATION' || TEXTS.includes(name) ? [`${name}:${value}`] : [];
+}
+
+/** A day alone takes the time of the event's start, and a period has its own end or length. */
+function readAddedDate(line: Line, start: Line, usualZone: string) {
+  const [stamp = '', until] = line.value.toUpperCase().trim().split('/');
+  const timed = stamp.includes('T')
+    ? { ...line, value: stamp }
+    : { ...line, parameters: '', value: stamp + start.value.slice(8) };
+  const as = (name: string, time: Line) => timeLine(time, usualZone).replace(line.name, name);
+  const lines = [as('DTSTART', timed)];
+  if (until) {
+    lines.push(DURATION.test(until) ? `DURATION:${until}` : as('DTEND', { ...line, value: until }));
+  }
+  const parsed = parse(lines);
+  return { start: parsed.start.getTime(), end: until ? parsed.end?.getTime() : undefined };
+}
+
+function holdsOnwards(change: Line | undefined): boolean {
+  const range = /;RANGE="?([^;"]*)/i.exec(change?.parameters ?? '')?.[1]?.toUpperCase();
+  if (!change || range === undefined) return false;
+  if (range === 'THISANDFUTURE') return true;
+  throw refuseLine(change, `RANGE=${range.slice(0, 40)} is not supported; ${LIST_EACH}`);
 }
 
 /** A time without a zone takes that of the event's start, or else `calendarZone`. */
@@ -109,10 +137,20 @@ export function readEvent({ row, lines }: EventLines, calendarZone: string): Cal
     { ...start, name: 'DTSTART' },
     ...lines.filter(({ name }) => name !== 'DTSTART'),
   ].flatMap((line) => checkedLine(line, zone));
+  const onwards = holdsOnwards(lineNamed(lines, 'RECURRENCE-ID'));
+  const added = lines
+    .filter(({ name }) => name === 'RDATE')
+    .flatMap((line) =>
+      line.value
+        .split(',')
+        .map((value) => ({ line, read: () => readAddedDate({ ...line, value }, start, zone) })),
+    );
   try {
     return {
       row,
       rule,
+      added,
+      onwards,
       uid: lineNamed(lines, 'UID')?.value,
       cancelled: lineNamed(lines, 'STATUS')?.value.toUpperCase() === 'CANCELLED',
       sequence: Number(lineNamed(lines, 'SEQUENCE')?.value) || 0,

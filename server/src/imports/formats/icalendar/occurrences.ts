@@ -1,6 +1,7 @@
 import { DAY, toIso } from '@portal/contract/time';
 import { groupBy } from '../../../platform/groupBy';
-import type { CalendarEvent } from './event';
+import { UnreadableFile } from '../../problems';
+import { LIST_EACH, type CalendarEvent } from './event';
 import { refuseLine } from './lines';
 
 const MAX_OCCURRENCES = 5000;
@@ -18,7 +19,7 @@ export interface Occurrence {
   location: string;
 }
 
-function startsOf({ rule, parsed }: CalendarEvent, horizon: number): number[] {
+function startsByRule({ rule, parsed }: CalendarEvent, horizon: number): number[] {
   const first = parsed.start.getTime();
   if (!rule || !parsed.rrule || parsed.start.dateOnly) return [first];
   const count = Number(/COUNT=(\d+)/i.exec(rule.value)?.[1] ?? Infinity);
@@ -36,6 +37,16 @@ function startsOf({ rule, parsed }: CalendarEvent, horizon: number): number[] {
     throw refuseLine(rule, `it recurs over ${MAX_OCCURRENCES} times; give it an earlier end`);
   }
   return [...starts];
+}
+
+/** Each start, with its end where that is not the event's usual length away. */
+function timesOf(event: CalendarEvent, horizon: number): Map<number, number | undefined> {
+  const tooMany = event.added[MAX_OCCURRENCES];
+  if (tooMany) throw refuseLine(tooMany.line, `it recurs over ${MAX_OCCURRENCES} times`);
+  const times = new Map<number, number | undefined>();
+  for (const start of startsByRule(event, horizon)) times.set(start, undefined);
+  for (const { start, end } of event.added.map(({ read }) => read())) times.set(start, end);
+  return times;
 }
 
 /** An EXDATE names an instant, or a whole day in the event's zone. */
@@ -66,6 +77,23 @@ function latestVersions(events: readonly CalendarEvent[]): CalendarEvent[] {
   });
 }
 
+const slotOf = ({ parsed }: CalendarEvent) => (parsed.recurrenceid ?? parsed.start).getTime();
+
+function checkChange(change: CalendarEvent, series: CalendarEvent | undefined): void {
+  const { row, onwards, rule, parsed } = change;
+  if (series?.rule && parsed.recurrenceid?.dateOnly && !series.parsed.start.dateOnly) {
+    throw refuseLine(series.rule, `the RECURRENCE-ID near row ${row} has no time`);
+  }
+  if (!onwards) return;
+  if (!series) {
+    const cause = 'RANGE=THISANDFUTURE needs its series; export the whole calendar';
+    throw new UnreadableFile({ row, column: 'RECURRENCE-ID', cause });
+  }
+  if (rule && rule.value !== series.rule?.value) {
+    throw refuseLine(rule, `RANGE=THISANDFUTURE with another rule is not supported; ${LIST_EACH}`);
+  }
+}
+
 /** The occurrences of the events that share one UID: a series and its changed occurrences. */
 export function occurrencesOf(
   events: readonly CalendarEvent[],
@@ -74,38 +102,51 @@ export function occurrencesOf(
   const standing = latestVersions(events);
   const originals = standing.filter(({ parsed }) => !parsed.recurrenceid);
   const changes = standing.filter(({ parsed }) => parsed.recurrenceid);
+  const lasting = latestVersions(events.filter(({ onwards }) => onwards)).sort(
+    (a, b) => slotOf(a) - slotOf(b),
+  );
   const [series] = originals;
+  for (const change of [...changes, ...lasting]) checkChange(change, series);
+
   const uid = events[0]?.uid;
-  const slotOf = ({ parsed }: CalendarEvent) => (parsed.recurrenceid ?? parsed.start).getTime();
   const changedSlots = new Set(changes.map(slotOf));
   // The first occurrence goes by the bare UID only while the event does not recur.
+  const onlySlot = series && !series.rule && series.added.length === 0 && slotOf(series);
   const idAt = (slot: number) => {
     if (!uid) return null;
-    return series && !series.rule && slot === slotOf(series) ? uid : `${uid}/${toIso(slot)}`;
+    return slot === onlySlot ? uid : `${uid}/${toIso(slot)}`;
   };
+
+  /** The occurrence moves as far as the change moved its own. */
+  function changedBy(change: CalendarEvent, slot: number): Occurrence {
+    const own = occurrenceOf(
+      change,
+      idAt(slot),
+      change.parsed.start.getTime() + slot - slotOf(change),
+    );
+    const usual = series ? occurrenceOf(series, own.id, own.start) : own;
+    if (own.cancelled && own.end === own.start) return { ...usual, cancelled: true };
+    return {
+      ...own,
+      summary: own.summary || usual.summary,
+      cancelled: own.cancelled || usual.cancelled,
+    };
+  }
 
   const regular = originals.flatMap((event) => {
     const isExcluded = exclusionTest(event, utcOffset);
-    return startsOf(event, horizon)
-      .filter((start) => !changedSlots.has(start) && !isExcluded(start))
-      .map((start) => occurrenceOf(event, idAt(start), start));
+    return [...timesOf(event, horizon)]
+      .filter(([start]) => !changedSlots.has(start) && !isExcluded(start))
+      .map(([start, end]) => {
+        const change = lasting.findLast((each) => slotOf(each) < start);
+        if (change) return changedBy(change, start);
+        return { ...occurrenceOf(event, idAt(start), start), ...(end && { end }) };
+      });
   });
 
   const isExcluded = series && exclusionTest(series, utcOffset);
   const changed = changes
     .filter((change) => !isExcluded?.(slotOf(change)))
-    .map((change) => {
-      if (series?.rule && change.parsed.recurrenceid?.dateOnly && !series.parsed.start.dateOnly) {
-        throw refuseLine(series.rule, `the RECURRENCE-ID near row ${change.row} has no time`);
-      }
-      const own = occurrenceOf(change, idAt(slotOf(change)), change.parsed.start.getTime());
-      const usual = series ? occurrenceOf(series, own.id, own.start) : own;
-      if (own.cancelled && own.end === own.start) return { ...usual, cancelled: true };
-      return {
-        ...own,
-        summary: own.summary || usual.summary,
-        cancelled: own.cancelled || usual.cancelled,
-      };
-    });
+    .map((change) => changedBy(change, slotOf(change)));
   return [...regular, ...changed];
 }
