@@ -1,7 +1,8 @@
 import { COLUMN, compareRecords, defineImporter, distinctRows } from '../imports';
 import { writeRows } from '../platform/database/queries';
-import { announceGroups } from './changes';
+import { announceGroups, semestersChanged } from './changes';
 import { ensureListedGroups } from './groups';
+import { firstSemesters, statedSemesters } from './semesters';
 import { distinctNames, ensureSubjects } from './subjects';
 import { subjects } from './tables';
 
@@ -36,7 +37,9 @@ export const subjectsImport = defineImporter({
 
   /** An empty cell leaves the stored value as it is; 0 hours stands for "not known". */
   async store(tx, rows, { portal }) {
-    const { groupIdOf, newGroups } = await ensureListedGroups(tx, rows);
+    const { groupIdOf, groupIds, newGroups } = await ensureListedGroups(tx, rows);
+    const { unstated } = await statedSemesters(tx, groupIds);
+    const before = await firstSemesters(tx, unstated);
     const nameOf = ({ group, semester, subject }: (typeof rows)[number]) => ({
       groupId: groupIdOf(group),
       semester,
@@ -61,6 +64,13 @@ export const subjectsImport = defineImporter({
     );
     await writeRows(tx, subjects, changed, {
       onConflict: { key: ['id'], update: ['credits', 'classroomHours'] },
+    });
+    // Lessons follow the semester that only this import tells, but not back to an earlier one.
+    const told = [...(await firstSemesters(tx, unstated)).values()].filter(
+      ({ groupId, described }) => described && described >= (before.get(groupId)?.described ?? 0),
+    );
+    await portal.events.emit(tx, semestersChanged, {
+      groupIds: told.map(({ groupId }) => groupId),
     });
     await announceGroups(
       portal,

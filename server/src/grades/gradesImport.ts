@@ -1,8 +1,34 @@
 import { MAX_SCORE } from '@portal/contract/grades';
-import { ensureSubjects, studentFinder, type StudentRecord } from '../academics';
-import { COLUMN, defineImporter, distinctRows, nameKey, refuseOn } from '../imports';
+import type { ImportProblem } from '@portal/contract/imports';
+import {
+  distinctNames,
+  ensureSubjects,
+  studentFinder,
+  subjectsOfGroups,
+  subjectSpeller,
+  type StudentRecord,
+  type Subject,
+} from '../academics';
+import { COLUMN, defineImporter, distinctRows, refuseOn } from '../imports';
+import { groupBy } from '../platform/groupBy';
 import { gradedSubjectFinder } from './gradedSubjects';
 import { setGrades } from './setGrades';
+
+/** A new subject in a semester whose subjects were known is more likely misspelt than new. */
+function likelySlips(
+  created: readonly Subject[],
+  offered: readonly Subject[],
+  rowOf: (subject: Subject) => number | undefined,
+): ImportProblem[] {
+  const termOf = ({ groupId, semester }: Subject) => `${groupId} ${semester}`;
+  const byTerm = groupBy(offered, termOf);
+  return created.flatMap((subject) => {
+    const others = byTerm.get(termOf(subject))?.map(({ name }) => `"${name}"`);
+    if (!others) return [];
+    const cause = `"${subject.name}" is new in the group's semester ${subject.semester}, which has ${others.join(', ')}; if it is misspelt, merge it`;
+    return { row: rowOf(subject), column: 'subject', cause };
+  });
+}
 
 export const gradesImport = defineImporter({
   kind: 'grades',
@@ -29,11 +55,13 @@ export const gradesImport = defineImporter({
         .filter(({ student }) => !student)
         .map(({ row }) => ({ row, column: 'studentNo', cause: 'no student has this number' })),
     );
+    const groupIds = [...new Set(keyed.map(({ student }) => (student as StudentRecord).groupId))];
+    const spell = await subjectSpeller(tx, groupIds);
     const names = new Map(allRows.map(({ row, subject }) => [row, subject]));
     const rows = distinctRows(
       keyed.map(({ row, student, semester, subject, score }) => {
         const { id: studentId, groupId } = student as StudentRecord;
-        return { row, studentId, groupId, semester, key: nameKey(subject), score };
+        return { row, studentId, groupId, semester, key: spell(groupId, subject).key, score };
       }),
       'score',
       ({ studentId, semester, key }) => `${studentId} ${semester} ${key}`,
@@ -46,15 +74,20 @@ export const gradesImport = defineImporter({
       subjectId: findSubject(row.studentId, row.semester, row.key),
     }));
     // Past semesters often have grades and no timetable, so their subjects are made here.
-    const { subjectFor, created } = await ensureSubjects(
-      tx,
-      placed.filter(({ subjectId }) => !subjectId),
-    );
+    const offered = await subjectsOfGroups(tx, groupIds);
+    const unplaced = placed.filter(({ subjectId }) => !subjectId);
+    const { subjectFor, created } = await ensureSubjects(tx, unplaced);
     const counts = await setGrades(
       portal,
       tx,
       placed.map((row) => ({ ...row, subjectId: row.subjectId ?? subjectFor(row).id })),
     );
-    return { ...counts, newSubjects: [...new Set(created.map(({ name }) => name))] };
+    const rowsBySubject = groupBy(unplaced, subjectFor);
+    const warnings = likelySlips(
+      created,
+      offered,
+      (subject) => rowsBySubject.get(subject)?.[0]?.row,
+    );
+    return { ...counts, newSubjects: distinctNames(created), warnings };
   },
 });

@@ -41,6 +41,8 @@ export interface ImportOutcome extends Record<string, unknown> {
   updated: number;
   unchanged: number;
   skippedRows?: ImportProblem[];
+  /** Rows that were stored although they look like slips. */
+  warnings?: ImportProblem[];
 }
 
 export interface Importer<Table extends Columns = Columns, Prepared = unknown> {

@@ -6,10 +6,10 @@ import { PortalError } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import type { Columns, RowOf } from './columns';
 import { importersOf, type ImportJob, type ImportOptions, type ImportOutcome } from './importer';
-import { refuseOn } from './problems';
+import { describeProblem, refuseOn } from './problems';
 import { readInThread } from './readInThread';
 
-const MAX_SKIPPED_LISTED = 1000;
+const MAX_LISTED = 1000;
 
 function importerOf(portal: Portal, kind: string) {
   const importers = importersOf(portal);
@@ -64,14 +64,16 @@ export async function importFile(
   if (partial && (options.absencesOnly || options.missing === 'cancel')) {
     refuseOn([{ cause: `${partial}, so it cannot show what is missing; join the pages first` }]);
   }
-  const outcome = await storeRows(kind, rows, { portal, options, format, progress });
+  const job = { portal, options, format, progress };
+  const { warnings = [], ...outcome } = await storeRows(kind, rows, job);
+  if (partial) warnings.unshift({ cause: `${partial}; import the other pages too` });
   const skippedRows = [...skipped, ...(outcome.skippedRows ?? [])];
   return {
     ...outcome,
     skipped: skippedRows.length,
-    skippedRows: skippedRows.slice(0, MAX_SKIPPED_LISTED),
+    skippedRows: skippedRows.slice(0, MAX_LISTED),
     ignoredColumns,
-    ...(partial && { warnings: [`${partial}; import the other pages too`] }),
+    ...(warnings.length > 0 && { warnings: warnings.slice(0, MAX_LISTED).map(describeProblem) }),
     dryRun: options.dryRun,
   };
 }

@@ -56,6 +56,26 @@ test('a bad row refuses the whole file and names its place', async () => {
   expect((await ok(get('/grades'))).grades).toEqual([]);
 });
 
+test('a new subject in a semester that has others is imported with a warning', async () => {
+  const student = await uni.addStudent();
+  await uni.addLessons(student.group, [{ date: '2027-02-09' }]);
+  expect(await ok(importScores(student, { Algebra: 80, Algebar: 70 }))).toMatchObject({
+    created: 2,
+    newSubjects: ['Algebar'],
+    warnings: [expect.stringMatching(/^row 3, .*"Algebar".*"Algebra"/)],
+  });
+  expect((await ok(importScores(student, { Tarix: 80 }, 2))).warnings).toBeUndefined();
+});
+
+test('two scores under two spellings of one subject refuse the file', async () => {
+  const student = await uni.addStudent();
+  const lessons = ['Algebra', 'Algebar'].map((subject) => ({ date: '2027-02-09', subject }));
+  const { Algebra, Algebar } = await uni.addLessons(student.group, lessons);
+  await ok(uni.office.post(`/office/subjects/${Algebar.id}/merge`, { into: Algebra.id }));
+  const { body } = await importScores(student, { Algebra: 80, Algebar: 40 });
+  expect(body).toMatchObject({ code: 'bad_file', row: 3, column: 'score' });
+});
+
 test('after a move to another group, a corrected score replaces the old one', async () => {
   const student = await uni.addStudent();
   await ok(importScores(student, { Algebra: 50 }));

@@ -259,6 +259,17 @@ describe('reading rows', () => {
   });
 });
 
+test('a subgroup that none of the students is in is imported with a warning', async () => {
+  const rows = ['1', '3', '3'].map((subgroup, index) => ({ date: `2027-02-1${index}`, subgroup }));
+  const divided = await classOf(uni, { subgroup: '1' });
+  expect(await ok(divided.send(rows))).toMatchObject({
+    created: 3,
+    warnings: [expect.stringMatching(/^row 3, column "subgroup": no student .* subgroup 3/)],
+  });
+  // Students in no subgroup see them all.
+  expect((await ok((await classOf(uni)).send(rows))).warnings).toBeUndefined();
+});
+
 describe('weekly rows and semesters', () => {
   const daysOf = (lessons, name) =>
     lessons
@@ -344,6 +355,27 @@ describe('weekly rows and semesters', () => {
     expect(subjects[0]).toMatchObject({ name: 'Algebra', semester: 1 });
     expect(await ok(c.send(rows))).toMatchObject({ unchanged: 3 });
   });
+
+  test.each(['before', 'after'])(
+    'with nothing else known, lessons join the semester of subjects imported %s them',
+    async (order) => {
+      const c = await classOf(uni);
+      const subject = { group: c.group, subject: 'Algebra', semester: 3, classroomHours: 60 };
+      const steps = [
+        () => uni.importFile('subjects', [subject]),
+        () => c.send([WEEK[0], { ...WEEK[1], subject: 'Sport' }]),
+      ];
+      for (const step of order === 'before' ? steps : steps.reverse()) await ok(step());
+      expect(await c.subjects()).toMatchObject([
+        { name: 'Algebra', semester: 3, classroomHours: 60 },
+        { name: 'Sport', semester: 3 },
+      ]);
+
+      // The credits of an earlier semester, for the GPA, move nothing.
+      await ok(uni.importFile('subjects', [{ ...subject, subject: 'Tarix', semester: 2 }]));
+      expect(field(await c.subjects(), 'semester')).toEqual([2, 3, 3]);
+    },
+  );
 
   test('the two templates describe the same lessons', async () => {
     const send = (kind, name = kind) => {

@@ -9,6 +9,7 @@ import { compareBatch, type Run } from './batch';
 import { timetableColumns } from './columns';
 import { MissingLessons } from './missing';
 import { planImport } from './plan';
+import { emptySubgroups } from './subgroups';
 
 /** Below this many new lessons, the database's statistics still hold. */
 const ANALYZE_FROM = 5000;
@@ -68,6 +69,7 @@ export const timetableImport = defineImporter({
       );
     }
     const newSubjects = distinctNames(run.newSubjects);
-    return { ...run.counts, ...missing, newGroups, newSubjects, skippedRows };
+    const warnings = await emptySubgroups(tx, batches.flat(), span);
+    return { ...run.counts, ...missing, newGroups, newSubjects, skippedRows, warnings };
   },
 });
