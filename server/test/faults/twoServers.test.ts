@@ -43,6 +43,7 @@ describe.runIf(POSTGRES_URL)('two servers on one database', () => {
       await soon(async () => check(await there.get(path)));
     }
 
+    const events = await openSocket(second.url, '/events', student.accessToken);
     await afterChange(
       LESSONS,
       () => first.addLessons(student.group, [{ date: '2027-02-10', room: '101' }]),
@@ -59,7 +60,6 @@ describe.runIf(POSTGRES_URL)('two servers on one database', () => {
 
     const messages = `/chat/threads/${thread.id}/messages`;
     const socket = await openSocket(second.url, '/chat', student.accessToken);
-    const events = await openSocket(second.url, '/events', student.accessToken);
     await afterChange(
       messages,
       () => ok(first.office.post(`/office${messages}`, { text: 'Salom' })),
@@ -67,7 +67,11 @@ describe.runIf(POSTGRES_URL)('two servers on one database', () => {
     );
     // After a gap the server closes its sockets, and the app catches up as it connects again.
     if (dropped) await soon(() => expect([socket.readyState, events.readyState]).toEqual([3, 3]));
-    else await soon(() => expect(socket.messages).toMatchObject([{ message: { text: 'Salom' } }]));
+    else {
+      await soon(() => expect(socket.messages).toMatchObject([{ message: { text: 'Salom' } }]));
+      const topics = events.messages.flatMap((event) => event.topics);
+      expect(topics).toEqual(expect.arrayContaining(['timetable', 'invoices']));
+    }
 
     const file = await ok(student.upload('/uploads', 'a.pdf', '%PDF-1.4\nshared'));
     expect(String(await ok(there.get(file.url)))).toBe('%PDF-1.4\nshared');
@@ -77,6 +81,7 @@ describe.runIf(POSTGRES_URL)('two servers on one database', () => {
       () => ok(first.anyone.post('/auth/logout', { refreshToken: student.refreshToken })),
       ({ status }) => expect(status).toBe(401),
     );
+    await soon(() => expect([socket.readyState, events.readyState]).toEqual([3, 3]));
   });
 
   test('a write sent to both at once happens once', async () => {
