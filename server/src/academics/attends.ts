@@ -1,5 +1,4 @@
 export interface Enrolment {
-  studentId: string;
   groupId: string;
   subgroup: string | null;
   startsAt: string | null;

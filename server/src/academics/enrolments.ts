@@ -15,14 +15,15 @@ function selectEnrolments(db: Db, where: SQL) {
     .where(where);
 }
 
-const enrolmentsByStudent = async (db: Db, where: SQL): Promise<Map<string, Enrolment[]>> =>
+const enrolmentsByStudent = async (db: Db, where: SQL) =>
   groupBy(await selectEnrolments(db, where), (row) => row.studentId);
 
 /** For hot reads: returns the function that gives one student's enrolments, past and present. */
 export function enrolmentLoader(db: Db): (studentId: string) => Promise<Enrolment[]> {
   const ofStudent = eq(enrolments.studentId, sql.placeholder('studentId'));
   const query = selectEnrolments(db, ofStudent).prepare('enrolments_of_student');
-  return (studentId) => query.execute({ studentId });
+  return async (studentId) =>
+    (await query.execute({ studentId })).map(({ studentId: _, ...enrolment }) => enrolment);
 }
 
 /** Every enrolment, past and present, of each of these students, by student id. */

@@ -9,10 +9,11 @@ import { subjectsImport } from './subjectsImport';
 
 export { attends, isInForce, type Enrolment } from './attends';
 export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
-export { enrolmentLoader, enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
+export { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
 export { ensureGroups, ensureListedGroups, findGroups, groupNamesIn, subgroupName } from './groups';
+export { memberships, type Membership } from './membership';
 export { moveSubject } from './merge';
-export { ownEnrolments, ownSubjects } from './ownSubjects';
+export { ownSubjects } from './ownSubjects';
 export { saveRoster } from './roster';
 export { studentNoParamsSchema } from './routes';
 export { semesterFinder, semesterOn, semestersOfGroups, type Semester } from './semesters';

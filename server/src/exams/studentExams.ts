@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { canBeBarred, FAILURES_THAT_LOCK, isAhead, type Exam } from '@portal/contract/exams';
-import { attends, ownEnrolments, subjects, type Subject } from '../academics';
+import { attends, memberships, subjects, type Subject } from '../academics';
 import { isBarred } from '../attendance';
 import { hasUsablePhoto } from '../faces';
 import { listParameter } from '../platform/database/queries';
@@ -40,8 +40,7 @@ const candidatesOf = perPortal(({ db }) => {
 });
 
 async function rowsOf(portal: Portal, studentId: string): Promise<Row[]> {
-  const enrolments = await ownEnrolments(portal, studentId);
-  const groupIds = enrolments.map(({ groupId }) => groupId);
+  const { enrolments, groupIds } = await memberships(portal).get(studentId);
   const rows = await candidatesOf(portal).execute({ studentId, groupIds });
   return rows.filter(
     ({ exam, subject, sitting }) =>

@@ -1,11 +1,13 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { SECOND } from '@portal/contract/time';
+import { MINUTE, SECOND } from '@portal/contract/time';
 import type { Log } from '../log';
 import type { Database, Db, Listener } from './types';
 
 const POOL_SIZE = 20;
+// A new connection must prepare every statement again, which a sudden rush would wait for.
+const KEEP_IDLE_FOR = 30 * MINUTE;
 const CONNECT_TIMEOUT = 10 * SECOND;
 // The system would wait two hours to notice that an idle LISTEN connection has silently died.
 const PROBE_AFTER = 2 * SECOND;
@@ -58,7 +60,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER,
   };
-  const pool = new pg.Pool({ ...options, max: POOL_SIZE });
+  const pool = new pg.Pool({ ...options, max: POOL_SIZE, idleTimeoutMillis: KEEP_IDLE_FOR });
   const logLoss = (err: Error) => log.warn({ err }, 'a database connection was lost');
   pool.on('error', () => {});
   // Without a handler, a connection that dies inside a transaction would end the process.
