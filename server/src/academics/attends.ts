@@ -23,13 +23,13 @@ export const isInForce = ({ startsAt, endsAt }: Enrolment, at: string): boolean 
  */
 export function attends(enrolments: readonly Enrolment[], teaching: Teaching): boolean {
   const { subject, subgroup, at } = teaching;
-  const inForce = enrolments.filter((enrolment) => isInForce(enrolment, at));
-  const special = inForce.filter(
-    (each) => each.subject?.key === subject.key && each.subject.semester === subject.semester,
-  );
-  const deciding = special.length > 0 ? special : inForce.filter((each) => each.subject === null);
-  return deciding.some(
+  const isSpecial = (each: Enrolment) =>
+    each.subject?.key === subject.key && each.subject.semester === subject.semester;
+  const hasSpecial = enrolments.some((each) => isSpecial(each) && isInForce(each, at));
+  return enrolments.some(
     (each) =>
+      (hasSpecial ? isSpecial(each) : each.subject === null) &&
+      isInForce(each, at) &&
       each.groupId === subject.groupId &&
       (subgroup === null || each.subgroup === null || each.subgroup === subgroup),
   );

@@ -19,6 +19,7 @@ export { studentNoParamsSchema } from './routes';
 export { semesterFinder, semesterOn, semestersOfGroups, type Semester } from './semesters';
 export {
   changeStudent,
+  readStudent,
   selectStudents,
   studentById,
   studentByNo,

@@ -4,7 +4,7 @@ import { nameKey } from '../imports';
 import { isAnyOf } from '../platform/database/queries';
 import type { Db, Tx } from '../platform/database/types';
 import { found } from '../platform/errors';
-import type { Portal } from '../platform/portal';
+import { perPortal, type Portal } from '../platform/portal';
 import { isCurrentMembership } from './semesters';
 import { enrolments, groups, students } from './tables';
 
@@ -36,6 +36,14 @@ export type StudentRecord = Awaited<ReturnType<typeof selectStudents>>[number];
 
 export const studentById = async (db: Db, id: string): Promise<StudentRecord> =>
   found(await selectStudents(db, eq(students.id, id)), 'student');
+
+const oneStudentOf = perPortal(({ db }) =>
+  selectStudents(db, eq(students.id, sql.placeholder('id'))).prepare('student'),
+);
+
+/** `studentById` for reads, which spares the planning. Not for use in a transaction. */
+export const readStudent = async (portal: Portal, id: string): Promise<StudentRecord> =>
+  found(await oneStudentOf(portal).execute({ id }), 'student');
 
 export const studentByNo = async (db: Db, studentNo: string): Promise<StudentRecord> =>
   found(await selectStudents(db, eq(students.key, nameKey(studentNo))), 'student');

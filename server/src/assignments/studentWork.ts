@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, notInArray, or, sql, type Placeholder } from 'drizzle-orm';
 import {
   byUrgency,
   standingOf,
@@ -6,7 +6,8 @@ import {
   type AssignmentSummary,
 } from '@portal/contract/assignments';
 import { DAY, toIso } from '@portal/contract/time';
-import { ownSubjects, subjects } from '../academics';
+import { ownSubjects, students, subjects } from '../academics';
+import { listOf } from '../platform/database/listOf';
 import { isAnyOf, listParameter } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
 import { found, notFound } from '../platform/errors';
@@ -16,32 +17,48 @@ import { assignments, submissions } from './tables';
 /** After this, work that was never handed in stops heading the list. */
 const MISSED_WORK_LISTED_FOR = 120 * DAY;
 
-const queriesOf = perPortal(({ db }) => {
+const sentIdsOf = (db: Db, studentId: string | Placeholder) =>
+  db
+    .select({ id: submissions.assignmentId })
+    .from(submissions)
+    .where(eq(submissions.studentId, studentId));
+
+/** The work that the student handed in, with its newest outcome, and the rest that is set lately. */
+const listsOf = perPortal(({ db }) => {
+  const studentId = sql.placeholder('studentId');
   const { id, subjectId, title, deadline, maxScore, allowLate } = assignments;
-  const { assignmentId, score, late } = submissions;
-  const summary = { id, subjectId, title, deadline, maxScore, allowLate };
-  return {
-    newestSubmissions: db
-      .selectDistinctOn([assignmentId], { assignmentId, score, late })
-      .from(submissions)
-      .where(eq(submissions.studentId, sql.placeholder('studentId')))
-      .orderBy(assignmentId, desc(submissions.attempt))
-      .prepare('newest_submissions'),
-    summaries: db
-      .select({ ...summary, subjectName: subjects.name })
-      .from(assignments)
-      .innerJoin(subjects, eq(subjects.id, subjectId))
-      .where(
-        or(
-          sql`${id} = any(${listParameter('submittedIds')})`,
-          and(
-            sql`${subjectId} = any(${listParameter('subjectIds')})`,
-            gt(deadline, sql.placeholder('since')),
-          ),
-        ),
-      )
-      .prepare('assignment_summaries'),
+  const summary = {
+    id,
+    subjectId,
+    subjectName: subjects.name,
+    title,
+    deadline,
+    maxScore,
+    allowLate,
   };
+  const withSubjects = sql`${assignments} join ${subjects} on ${eq(subjects.id, subjectId)}`;
+  const { assignmentId, attempt, score, late } = submissions;
+  const newest = db
+    .selectDistinctOn([assignmentId], { assignmentId, score, late })
+    .from(submissions)
+    .where(eq(submissions.studentId, studentId))
+    .orderBy(assignmentId, desc(attempt));
+  const isUnsent = and(
+    sql`${subjectId} = any(${listParameter('subjectIds')})`,
+    gt(deadline, sql.placeholder('since')),
+    notInArray(id, sentIdsOf(db, studentId)),
+  );
+  return db
+    .select({
+      sent: listOf(
+        { ...summary, score, late },
+        sql`from ${withSubjects} join ${newest} as ${submissions} on ${eq(assignmentId, id)}`,
+      ),
+      unsent: listOf(summary, sql`from ${withSubjects} where ${isUnsent}`),
+    })
+    .from(students)
+    .where(eq(students.id, studentId))
+    .prepare('assignments_of_student');
 });
 
 const ownSubjectIds = async (portal: Portal, studentId: string) =>
@@ -53,16 +70,17 @@ export async function assignmentsOfStudent(
   studentId: string,
 ): Promise<AssignmentSummary[]> {
   const now = portal.clock.now();
-  const { newestSubmissions, summaries } = queriesOf(portal);
-  const sent = await newestSubmissions.execute({ studentId });
-  const newest = new Map(sent.map((each) => [each.assignmentId, each]));
-  const rows = await summaries.execute({
-    submittedIds: [...newest.keys()],
+  const lists = await listsOf(portal).execute({
+    studentId,
     subjectIds: await ownSubjectIds(portal, studentId),
     since: toIso(now - MISSED_WORK_LISTED_FOR),
   });
+  const { sent, unsent } = found(lists, 'student');
   return byUrgency(
-    rows.map((row) => ({ ...row, ...standingOf(row, newest.get(row.id), now) })),
+    [
+      ...sent.map((row) => Object.assign(row, standingOf(row, row, now))),
+      ...unsent.map((row) => Object.assign(row, standingOf(row, undefined, now))),
+    ],
     now,
   );
 }
@@ -95,11 +113,9 @@ export async function assignmentOfStudent(
 }
 
 export async function isOwnAttachment(portal: Portal, studentId: string, url: string) {
-  const sent = await queriesOf(portal).newestSubmissions.execute({ studentId });
-  const submittedIds = sent.map(({ assignmentId }) => assignmentId);
   const isOwn = or(
     isAnyOf(assignments.subjectId, await ownSubjectIds(portal, studentId)),
-    isAnyOf(assignments.id, submittedIds),
+    inArray(assignments.id, sentIdsOf(portal.db, studentId)),
   );
   const holdsFile = sql`${assignments.attachments} @> ${JSON.stringify([{ url }])}::text::jsonb`;
   return (await portal.db.$count(assignments, and(isOwn, holdsFile))) > 0;

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../platform/database/types';
 import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
 import { absenceNotice, semesterNotice, subjectNotice } from './notices';
-import { selectMarkedLessons } from './queries';
+import { asStudentLesson, selectMarkedLessons } from './queries';
 import { isCounted, rulesOf } from './rules';
 import { subjectRowsOf } from './subjectRows';
 import { excuses, marks } from './tables';
@@ -36,7 +36,7 @@ export async function absenceTotalsOf(portal: Portal, db: Db, studentIds: readon
     [...groupBy(own, ({ subject }) => subject.semester)].map(([semester, lessons]) => {
       const byLesson = new Map(lessons.map(({ mark }) => [mark.lessonId, mark]));
       const rows = subjectRowsOf(portal, {
-        lessons,
+        lessons: lessons.map(asStudentLesson),
         taken: [],
         markOf: (lessonId) => byLesson.get(lessonId),
         excuses: excusesOf.get(studentId) ?? [],

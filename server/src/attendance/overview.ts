@@ -1,15 +1,15 @@
 import { and, eq } from 'drizzle-orm';
 import type { Attendance, Excuse } from '@portal/contract/attendance';
 import { dayOf } from '@portal/contract/time';
-import { attends, subjectById } from '../academics';
+import { attends, memberships, subjectById } from '../academics';
 import { isAnyOf } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import type { Portal } from '../platform/portal';
-import { lessonsOfStudent } from '../timetable';
-import { selectMarkedLessons } from './queries';
+import { lessonsOfStudent, type StudentLesson } from '../timetable';
+import { asStudentLesson, selectMarkedLessons } from './queries';
 import { isCounted, rulesOf } from './rules';
 import { studentFactsOf } from './studentFacts';
-import { subjectRowsOf, type Ledger, type SubjectLesson } from './subjectRows';
+import { subjectRowsOf, type Ledger } from './subjectRows';
 import { marks } from './tables';
 import { totalAttendance } from './totals';
 
@@ -17,56 +17,51 @@ import { totalAttendance } from './totals';
 async function withMarkedLessons(
   { db }: Portal,
   studentId: string,
-  own: readonly SubjectLesson[],
+  own: readonly StudentLesson[],
   markedIds: ReadonlySet<string>,
-): Promise<readonly SubjectLesson[]> {
-  const ownMarked = own.reduce((count, { lesson }) => count + Number(markedIds.has(lesson.id)), 0);
+): Promise<readonly StudentLesson[]> {
+  const ownMarked = own.reduce((count, { id }) => count + Number(markedIds.has(id)), 0);
   if (ownMarked === markedIds.size) return own;
   const strayIds = new Set(markedIds);
-  for (const { lesson } of own) strayIds.delete(lesson.id);
+  for (const { id } of own) strayIds.delete(id);
   const strays = await selectMarkedLessons(
     db,
     and(eq(marks.studentId, studentId), isAnyOf(marks.lessonId, [...strayIds])),
   );
-  return [...own, ...strays].sort(
-    (a, b) => Date.parse(a.lesson.start) - Date.parse(b.lesson.start),
-  );
+  return [...own, ...strays.map(asStudentLesson)].sort((a, b) => a.startsAt - b.startsAt);
 }
 
 /** The ledger of every semester, and the student's place in their group. */
 async function loadLedger(portal: Portal, studentId: string) {
-  const [own, rows] = await Promise.all([
+  const [{ enrolments }, own, rows] = await Promise.all([
+    memberships(portal).get(studentId),
     lessonsOfStudent(portal, studentId),
     studentFactsOf(portal).execute({ studentId, today: portal.clock.today() }),
   ]);
   const facts = found(rows, 'student');
   const { notPresent, excuses, offered, ownSemester, begunSemester } = facts;
-  const enrolments = facts.enrolments.map((enrolment) => ({
-    ...enrolment,
-    subject: offered.find(({ id }) => id === enrolment.subjectId) ?? null,
-  }));
   const markedIds = new Set(facts.markedIds?.split(' '));
   const details = new Map(notPresent.map((mark) => [mark.lessonId, mark]));
   const lessons = await withMarkedLessons(portal, studentId, own, markedIds);
   const at = portal.clock.iso();
   const ledger: Ledger = {
-    lessons: lessons.filter(({ lesson }) => isCounted(lesson)),
+    lessons: lessons.filter(isCounted),
     taken: offered.filter((subject) => attends(enrolments, { subject, subgroup: null, at })),
     markOf: (id) => details.get(id) ?? (markedIds.has(id) ? 'present' : undefined),
     excuses,
   };
-  const groupId = enrolments.find(({ subjectId, endsAt }) => !subjectId && !endsAt)?.groupId;
+  const groupId = enrolments.find(({ subject, endsAt }) => !subject && !endsAt)?.groupId;
   return { ledger, groupId, ownSemester, begunSemester };
 }
 type Loaded = Awaited<ReturnType<typeof loadLedger>>;
 
 /** The latest that has begun in the student's group, by its dates or by its lessons. */
-function currentSemester(loaded: Loaded, now: string): number {
+function currentSemester(loaded: Loaded, now: number): number {
   const { ledger, groupId, ownSemester, begunSemester } = loaded;
   const inGroup = ledger.lessons.filter(({ subject }) => subject.groupId === groupId);
   const begun = inGroup.reduce(
-    (latest, { lesson, subject }) =>
-      lesson.start <= now ? Math.max(latest, subject.semester) : latest,
+    (latest, { startsAt, subject }) =>
+      startsAt <= now ? Math.max(latest, subject.semester) : latest,
     begunSemester ?? 0,
   );
   const firstTaken = ledger.taken.map(({ semester }) => semester).sort((a, b) => a - b)[0];
@@ -75,14 +70,13 @@ function currentSemester(loaded: Loaded, now: string): number {
 
 /** Those of the semester's days. The current semester also has all that wait or were sent in it. */
 function excusesOfSemester({ clock }: Portal, ledger: Ledger, isCurrent: boolean): Excuse[] {
-  const first = ledger.lessons[0]?.lesson.start;
-  const last = ledger.lessons.at(-1)?.lesson.start;
+  const [first, last] = [ledger.lessons[0], ledger.lessons.at(-1)];
   if (!first || !last) return isCurrent ? [...ledger.excuses] : [];
-  const [from, to] = [first, last].map((start) => dayOf(Date.parse(start), clock.utcOffset));
+  const [from, to] = [first, last].map(({ startsAt }) => dayOf(startsAt, clock.utcOffset));
   return ledger.excuses.filter(
     (excuse) =>
       (excuse.to >= (from as string) && excuse.from <= (to as string)) ||
-      (isCurrent && (excuse.state === 'waiting' || excuse.createdAt >= first)),
+      (isCurrent && (excuse.state === 'waiting' || excuse.createdAt >= first.start)),
   );
 }
 
@@ -94,7 +88,7 @@ export async function attendanceOf(
 ): Promise<Attendance> {
   const loaded = await loadLedger(portal, studentId);
   const { lessons, taken } = loaded.ledger;
-  const now = portal.clock.iso();
+  const now = portal.clock.now();
   const current = currentSemester(loaded, now);
   const semester = chosen ?? current;
   const ledger = {
@@ -103,15 +97,14 @@ export async function attendanceOf(
     taken: taken.filter((subject) => subject.semester === semester),
   };
   const latestMarked = ledger.lessons.findLast(
-    ({ lesson }) => lesson.start <= now && ledger.markOf(lesson.id),
+    ({ id, startsAt }) => startsAt <= now && ledger.markOf(id),
   );
-  const semesters = new Set(lessons.map(({ subject }) => subject.semester)).add(current);
+  const semesters = new Set([current]);
+  for (const { subject } of lessons) semesters.add(subject.semester);
   return {
     semester,
     semesters: [...semesters].sort((a, b) => a - b),
-    markedUpTo: latestMarked
-      ? dayOf(Date.parse(latestMarked.lesson.start), portal.clock.utcOffset)
-      : null,
+    markedUpTo: latestMarked ? dayOf(latestMarked.startsAt, portal.clock.utcOffset) : null,
     ...totalAttendance(subjectRowsOf(portal, ledger), rulesOf(portal)),
     excuses: excusesOfSemester(portal, ledger, semester === current),
   };

@@ -1,7 +1,7 @@
 import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { subjects } from '../academics';
 import type { Db } from '../platform/database/types';
-import { lessons } from '../timetable';
+import { lessons, type StudentLesson } from '../timetable';
 import { excuses, marks } from './tables';
 
 const { number: _number, studentId: _studentId, ...fieldsOfExcuse } = getTableColumns(excuses);
@@ -19,3 +19,12 @@ export const selectMarkedLessons = (db: Db, where: SQL | undefined) =>
     .innerJoin(subjects, eq(subjects.id, lessons.subjectId))
     .where(where)
     .orderBy(lessons.start);
+
+type MarkedLesson = Awaited<ReturnType<typeof selectMarkedLessons>>[number];
+
+export const asStudentLesson = ({ lesson, subject }: MarkedLesson): StudentLesson => ({
+  ...lesson,
+  startsAt: Date.parse(lesson.start),
+  endsAt: Date.parse(lesson.end),
+  subject,
+});

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { MINUTE } from '@portal/contract/time';
 import { readSettings } from '../platform/config';
@@ -26,14 +25,8 @@ export const rulesOf = perPortal(({ config }): Rules => {
   };
 });
 
-/** The whole university shares a few thousand lesson times, so each is parsed once. */
-const instants = new LRUCache<string, number>({
-  max: 20_000,
-  memoMethod: (iso) => Date.parse(iso),
-});
-
-export function hoursOf({ start, end }: { start: string; end: string }, rules: Rules): number {
-  const minutes = (instants.memo(end) - instants.memo(start)) / MINUTE;
+export function hoursOf(lesson: { startsAt: number; endsAt: number }, rules: Rules): number {
+  const minutes = (lesson.endsAt - lesson.startsAt) / MINUTE;
   return Math.max(1, Math.round(minutes / rules.hourMinutes));
 }
 

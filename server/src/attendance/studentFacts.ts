@@ -1,26 +1,10 @@
 import { and, desc, eq, getTableColumns, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { enrolments, semesters, students, subjects } from '../academics';
+import { listOf } from '../platform/database/listOf';
 import { perPortal } from '../platform/portal';
 import { EXCUSE_FIELDS } from './queries';
 import { excuses, marks } from './tables';
-
-/** The rows of a table as one value, so that several lists come back from one statement. */
-function listOf<Fields extends Record<string, PgColumn>>(fields: Fields, rest: SQL) {
-  const columns = Object.entries(fields);
-  const values = sql.join(Object.values(fields), sql`, `);
-  const toRow = (cells: unknown[]) => {
-    const row: Record<string, unknown> = {};
-    columns.forEach(([name, column], index) => {
-      row[name] = cells[index] === null ? null : column.mapFromDriverValue(cells[index]);
-    });
-    return row as SelectResultFields<Fields>;
-  };
-  return sql`to_json(array(select json_build_array(${values}) ${rest}))`.mapWith(
-    (rows: unknown[][]) => rows.map(toRow),
-  );
-}
 
 /** All that a student's read needs from the database, in one round trip. */
 export const studentFactsOf = perPortal(({ db }) => {
@@ -55,10 +39,6 @@ export const studentFactsOf = perPortal(({ db }) => {
       excuses: listOf(
         EXCUSE_FIELDS,
         sql`from ${excuses} where ${eq(excuses.studentId, student)} order by ${excuses.number} desc`,
-      ),
-      enrolments: listOf(
-        getTableColumns(enrolments),
-        sql`from ${enrolments} where ${ownEnrolment}`,
       ),
       offered: listOf(
         getTableColumns(subjects),

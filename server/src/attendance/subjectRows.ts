@@ -5,25 +5,20 @@ import {
   type HeldLesson,
 } from '@portal/contract/attendance';
 import { dayOf } from '@portal/contract/time';
-import type { Lesson } from '@portal/contract/timetable';
 import type { Subject } from '../academics';
 import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
+import type { StudentLesson } from '../timetable';
 import { hoursOf, rulesOf } from './rules';
 import type { Mark } from './tables';
 import type { SubjectRows } from './totals';
 
 const USUAL_LESSON_HOURS = 2;
 
-export interface SubjectLesson {
-  lesson: Pick<Lesson, 'id' | 'start' | 'end' | 'type' | 'status'>;
-  subject: Subject;
-}
-
 /** What is known of one student in one semester. */
 export interface Ledger {
   /** The counted lessons, by start. */
-  lessons: readonly SubjectLesson[];
+  lessons: readonly StudentLesson[];
   /** The subjects that the student takes now, with or without lessons. */
   taken: readonly Subject[];
   /** A plain "present" needs no more than that word. */
@@ -63,14 +58,14 @@ function recordOf(portal: Portal, ledger: Ledger, held: HeldLesson, mark: Mark):
   };
 }
 
-function rowsOfSubject(portal: Portal, ledger: Ledger, lessons: readonly SubjectLesson[]) {
+function rowsOfSubject(portal: Portal, ledger: Ledger, lessons: readonly StudentLesson[]) {
   const rules = rulesOf(portal);
-  const now = portal.clock.iso();
+  const now = portal.clock.now();
   const records: AttendanceRecord[] = [];
   const unmarked: HeldLesson[] = [];
   let longest = 0;
   let longestAhead = 0;
-  for (const { lesson } of lessons) {
+  for (const lesson of lessons) {
     const { id: lessonId, start, type } = lesson;
     const hours = hoursOf(lesson, rules);
     const mark = ledger.markOf(lessonId);
@@ -79,7 +74,7 @@ function rowsOfSubject(portal: Portal, ledger: Ledger, lessons: readonly Subject
       records.push({ lessonId, start, type, hours, status: mark, excused: false, reason: null });
     } else if (mark) {
       records.push(recordOf(portal, ledger, { lessonId, start, type, hours }, mark));
-    } else if (lesson.end <= now) {
+    } else if (lesson.endsAt <= now) {
       const excuseId = excuseFor(portal, ledger, lessonId, start)?.id;
       unmarked.push({ lessonId, start, type, hours, excuseId });
     } else {

@@ -29,11 +29,11 @@ const candidatesOf = perPortal(({ db }) => {
     .leftJoin(sittings, and(eq(sittings.examId, exams.id), eq(sittings.studentId, studentId)))
     .leftJoin(attempts, eq(attempts.id, sittings.testId))
     .where(
-      sql`${exams.id} = any(array(
+      sql`${exams.id} in (
         select offered.id from ${exams} as offered
           join ${subjects} as taught on taught.id = offered.subject_id
           where taught.group_id = any(${listParameter('groupIds')})
-        union select own.exam_id from ${sittings} as own where own.student_id = ${studentId}))`,
+        union select own.exam_id from ${sittings} as own where own.student_id = ${studentId})`,
     )
     .orderBy(exams.startsAt, exams.id)
     .prepare('exams_of_student');

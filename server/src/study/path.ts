@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { StudySubject, Topic } from '@portal/contract/study';
 import type { Subject } from '../academics';
 import { listParameter } from '../platform/database/queries';
@@ -8,29 +8,30 @@ import { materialProgress, materials, topicPasses, topics, topicTests } from './
 
 const queriesOf = perPortal(({ db }) => {
   const studentId = sql.placeholder('studentId');
-  const pass = db
+  const passed = db
     .select({ topicId: topicPasses.topicId })
     .from(topicPasses)
-    .where(and(eq(topicPasses.studentId, studentId), eq(topicPasses.topicId, topics.id)));
+    .where(eq(topicPasses.studentId, studentId));
+  const test = db
+    .select({ exists: sql`true` })
+    .from(topicTests)
+    .where(eq(topicTests.topicId, topics.id));
   const finished = db
-    .select({ finished: materialProgress.finished })
+    .select({ materialId: materialProgress.materialId })
     .from(materialProgress)
-    .where(
-      and(eq(materialProgress.studentId, studentId), eq(materialProgress.materialId, materials.id)),
-    );
-  // An aggregate, since the planner may answer a NOT EXISTS by reading every material there is.
+    .where(and(eq(materialProgress.studentId, studentId), materialProgress.finished));
   const allFinished = db
-    .select({ all: sql`bool_and(${finished} is true)` })
+    .select({ all: sql`bool_and(${inArray(materials.id, finished)})` })
     .from(materials)
     .where(eq(materials.topicId, topics.id));
-  const done = sql<boolean>`exists ${pass} or (${topicTests.topicId} is null and ${allFinished})`;
-  const hasTest = eq(topicTests.topicId, topics.id);
+  // Single values, since the planner may answer an EXISTS by reading every row there is.
+  const done = sql<boolean>`case when ${inArray(topics.id, passed)} then true
+    when ${test} then false else ${allFinished} end`;
   const inSubjects = sql`${topics.subjectId} = any(${listParameter('subjectIds')})`;
   return {
     paths: db
       .select({ id: topics.id, subjectId: topics.subjectId, title: topics.title, done })
       .from(topics)
-      .leftJoin(topicTests, hasTest)
       .where(inSubjects)
       .orderBy(topics.order, topics.id)
       .prepare('topics_of_student'),
@@ -41,7 +42,6 @@ const queriesOf = perPortal(({ db }) => {
         doneCount: sql`count(*) filter (where ${done})`.mapWith(Number),
       })
       .from(topics)
-      .leftJoin(topicTests, hasTest)
       .where(inSubjects)
       .groupBy(topics.subjectId)
       .prepare('topic_counts_of_student'),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -57,7 +58,8 @@ export const materials = pgTable(
     body: text().notNull(),
     durationSec: integer(),
   },
-  (table) => [index().on(table.topicId)],
+  // With the id, mastery is reckoned from the index alone.
+  (table) => [index().on(table.topicId, table.id)],
 );
 
 /** The stored files that an open topic lets its students read. */
@@ -83,5 +85,8 @@ export const materialProgress = pgTable(
   (table) => [
     primaryKey({ columns: [table.studentId, table.materialId] }),
     index().on(table.materialId),
+    index('material_progress_finished')
+      .on(table.studentId, table.materialId)
+      .where(sql`${table.finished}`),
   ],
 );

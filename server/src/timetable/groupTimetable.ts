@@ -60,10 +60,6 @@ export function jsonWithLessons(entries: readonly Entry[], others?: object): Buf
   return Buffer.from(`${json}]}`, 'latin1');
 }
 
-// Several times faster than two spreads on Node 20, and a read makes hundreds.
-export const toLesson = ({ id, slot, pattern }: Entry): Lesson =>
-  Object.assign({ id }, slot.times, pattern.details);
-
 export const byStart = (one: Entry, other: Entry): number =>
   one.slot.startsAt - other.slot.startsAt || (one.id < other.id ? -1 : 1);
 

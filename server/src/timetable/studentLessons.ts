@@ -3,7 +3,7 @@ import type { Lesson } from '@portal/contract/timetable';
 import { attends, type Subject } from '../academics';
 import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
-import { byStart, toLesson, type Entry } from './groupTimetable';
+import { byStart, type Entry } from './groupTimetable';
 import { timetableCache, type Sources } from './timetableCache';
 
 export const MAX_LESSON_LENGTH = DAY;
@@ -34,8 +34,9 @@ export function entriesOf(sources: Sources, from = -Infinity, to = Infinity): En
   return lists.length === 1 ? (lists[0] as Entry[]) : lists.flat().sort(byStart);
 }
 
-export interface StudentLesson {
-  lesson: Lesson;
+export interface StudentLesson extends Pick<Lesson, 'id' | 'start' | 'type' | 'status'> {
+  startsAt: number;
+  endsAt: number;
   subject: Subject;
 }
 
@@ -44,10 +45,12 @@ export async function lessonsOfStudent(
   portal: Portal,
   studentId: string,
 ): Promise<StudentLesson[]> {
-  return entriesOf(await timetableCache(portal).load(studentId)).map((entry) => ({
-    lesson: toLesson(entry),
-    subject: entry.pattern.subject,
-  }));
+  return entriesOf(await timetableCache(portal).load(studentId)).map(
+    ({ id, slot: { times, startsAt, endsAt }, pattern: { details, subject } }) => {
+      const { type, status } = details;
+      return { id, start: times.start, startsAt, endsAt, type, status, subject };
+    },
+  );
 }
 
 export interface StudentTeacher {
