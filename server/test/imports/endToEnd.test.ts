@@ -1,5 +1,9 @@
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
+import { request as httpRequest } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
+import { OFFICE_KEY } from '../support/client';
 import { ok, startUniversity, unique } from '../support/server';
 
 const uni = await startUniversity();
@@ -112,6 +116,34 @@ test("a calendar's occurrence that moves stays the same lesson", async () => {
     id: before[1].id,
     start: '2027-02-17T18:30:00.000Z',
     end: '2027-02-17T19:50:00.000Z',
+  });
+});
+
+describe('past a limit', () => {
+  test('a file over 100 MB is refused by its declared length, before it is sent', async () => {
+    const request = httpRequest(`${uni.url}/office/imports/students`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${OFFICE_KEY}`,
+        'content-type': 'multipart/form-data; boundary=a',
+        'content-length': 101 * 2 ** 20,
+      },
+    });
+    request.flushHeaders();
+    const [reply] = await once(request, 'response');
+    expect([reply.statusCode, (await readJson(reply)).message]).toEqual([413, 'File over 100 MB.']);
+    request.destroy();
+  });
+
+  test('weekly rows that make over a million lessons are refused', async () => {
+    const groups = Array.from({ length: 20 }, () => unique('g'));
+    const year = { semester: 1, start: '2027-01-04', end: '2027-12-31' };
+    const semesters = groups.map((group) => ({ group, ...year }));
+    await ok(uni.importFile('semesters', semesters));
+    const row = { weekday: 'Monday', start: '10:00', end: '11:20', subject: 'Fizika' };
+    const rows = Array(1000).fill({ ...row, group: groups.join() });
+    const { body } = await uni.importFile('timetable', rows);
+    expect(body).toMatchObject({ code: 'bad_file', cause: expect.stringMatching(/over 1000000/) });
   });
 });
 

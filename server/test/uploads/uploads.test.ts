@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
 import { DAY } from '@portal/contract/time';
 import { MAX_FILE_BYTES } from '@portal/contract/uploads';
 import { keepFiles, uploadIdOf } from '../../src/uploads';
@@ -66,4 +67,14 @@ test('abandoned uploads are removed after a week, and claimed ones stay', async 
   await uni.portal.jobs.run('remove abandoned files');
   const onDisk = ({ url }) => existsSync(uni.portal.files.pathOf(uploadIdOf(url)));
   expect([onDisk(claimed), onDisk(abandoned)]).toEqual([true, false]);
+});
+
+test('a database that goes away during an upload is an outage, not a bad form', async () => {
+  const student = await uni.addStudent();
+  const shutdown = Object.assign(new Error('terminating connection'), { code: '57P01' });
+  vi.spyOn(uni.portal.db, 'update').mockImplementationOnce(() => {
+    throw new DrizzleQueryError('update', [], shutdown);
+  });
+  const reply = await student.upload('/uploads', 'a.pdf', '%PDF-1.4\n');
+  expect(reply).toMatchObject({ status: 503, body: { code: 'unavailable' } });
 });

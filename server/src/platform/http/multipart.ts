@@ -1,4 +1,5 @@
 import type { MultipartFile } from '@fastify/multipart';
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest, onRouteHookHandler } from 'fastify';
 import { invalid, PortalError } from '../errors';
 
@@ -6,12 +7,12 @@ const MEBIBYTE = 1024 * 1024;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const EXPECTED_FORM = 'Send multipart/form-data with the file in the field "file".';
 
-export const fileTooLarge = (maxBytes: number) =>
+const fileTooLarge = (maxBytes: number) =>
   new PortalError(413, 'file_too_large', `File over ${maxBytes / MEBIBYTE} MB.`);
 
-/** Errors of the form's parser carry no code, unlike those of the disk. */
+/** The form's parser throws plain errors, so it is known by being neither the disk nor the database. */
 const asRefusal = (error: unknown) =>
-  error instanceof Error && 'syscall' in error
+  error instanceof DrizzleQueryError || (error instanceof Error && 'syscall' in error)
     ? error
     : invalid(`The form is malformed or was cut short. ${EXPECTED_FORM}`);
 
