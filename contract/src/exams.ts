@@ -3,7 +3,7 @@ import { idSchema, instantInputSchema, instantSchema } from './common';
 import { faceVerdictSchema } from './faces';
 import { MINUTE } from './time';
 
-export const OPENS_BEFORE_START = 10 * MINUTE;
+const OPENS_BEFORE_START = 10 * MINUTE;
 export const RECHECK_PAUSE = 2 * MINUTE;
 export const FAILURES_THAT_LOCK = 3;
 
@@ -63,7 +63,7 @@ export type ExamDevice = z.infer<typeof examDeviceSchema>;
 
 export const examCheckSchema = faceVerdictSchema.extend({ exam: examSchema });
 
-export const APP_EVENTS = ['entered', 'left', 'returned', 'screenshot'] as const;
+const APP_EVENTS = ['entered', 'left', 'returned', 'screenshot'] as const;
 export const examEventSchema = z.object({
   kind: z.enum(APP_EVENTS),
   /** When it happened, since a phone may report it later. */

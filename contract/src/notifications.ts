@@ -24,4 +24,3 @@ export const markReadSchema = z.union([
   z.object({ ids: z.array(idSchema).min(1).max(200) }),
   z.object({ upTo: idSchema }),
 ]);
-export type MarkRead = z.infer<typeof markReadSchema>;

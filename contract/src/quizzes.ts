@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantInputSchema, instantSchema } from './common';
 
-export const MAX_QUESTIONS = 200;
-export const MAX_OPTIONS = 10;
+const MAX_QUESTIONS = 200;
+const MAX_OPTIONS = 10;
 
 const questionKindSchema = z.enum(['single', 'multiple']);
 

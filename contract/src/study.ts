@@ -32,7 +32,6 @@ export const topicSchema = z.object({
 export type Topic = z.infer<typeof topicSchema>;
 
 export const subjectPathSchema = subjectSchema.extend({ topics: z.array(topicSchema) });
-export type SubjectPath = z.infer<typeof subjectPathSchema>;
 
 export const progressSchema = z.object({
   positionSec: count.min(0).max(1_000_000),
@@ -95,7 +94,6 @@ export const openTopicSchema = topicSchema.extend({
   materials: z.array(materialSchema),
   test: topicTestSchema.nullable(),
 });
-export type OpenTopic = z.infer<typeof openTopicSchema>;
 
 const YOUTUBE_ADDRESS =
   /^(?:https?:\/\/)?(?:(?:www|m)\.)?(?:youtu\.be\/|youtube(?:-nocookie)?\.com\/(?:watch\?(?:[^#]*&)?v=|(?:embed|shorts|live)\/))([\w-]{11})(?![\w-])/;

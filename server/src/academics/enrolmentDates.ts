@@ -1,9 +1,10 @@
-import { addDays, dayOf, startOfDay, toIso, type Day } from '@portal/contract/time';
+import { addDays, dayOf, type Day } from '@portal/contract/time';
+import type { Clock } from '../platform/clock';
 
 /** The office speaks of an enrolment's first and last day; it is stored as two instants. */
-export const enrolmentDates = (utcOffset: number) => ({
-  startsAt: (firstDay: Day) => toIso(startOfDay(firstDay, utcOffset)),
-  endsAt: (lastDay: Day) => toIso(startOfDay(addDays(lastDay, 1), utcOffset)),
-  firstDay: (startsAt: string) => dayOf(Date.parse(startsAt), utcOffset),
-  lastDay: (endsAt: string) => dayOf(Date.parse(endsAt) - 1, utcOffset),
+export const enrolmentDates = (clock: Clock) => ({
+  startsAt: (firstDay: Day) => clock.dawnOf(firstDay),
+  endsAt: (lastDay: Day) => clock.dawnOf(addDays(lastDay, 1)),
+  firstDay: (startsAt: string) => clock.dayAt(startsAt),
+  lastDay: (endsAt: string) => dayOf(Date.parse(endsAt) - 1, clock.utcOffset),
 });

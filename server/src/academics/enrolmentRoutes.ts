@@ -24,7 +24,7 @@ const enrolmentSchema = z.object({
 const datesSchema = z.strictObject({ from: daySchema.nullish(), to: daySchema.nullish() });
 
 async function listEnrolments({ clock }: Portal, db: Db, where: SQL) {
-  const dates = enrolmentDates(clock.utcOffset);
+  const dates = enrolmentDates(clock);
   const rows = await db
     .select({ enrolments, group: groups.name, subject: subjects.name, semester: subjects.semester })
     .from(enrolments)
@@ -47,7 +47,7 @@ async function moveGroupChange(portal: Portal, tx: Tx, joined: Listed, startsAt:
   const memberships = all.filter(({ subjectId }) => subjectId === null);
   const left = memberships[memberships.findIndex(({ id }) => id === joined.id) - 1];
   if (!left) throw invalid("This is the student's first group, which has no first day.");
-  if (left.from && startsAt < enrolmentDates(portal.clock.utcOffset).startsAt(left.from)) {
+  if (left.from && startsAt < enrolmentDates(portal.clock).startsAt(left.from)) {
     throw invalid(`The student joined the group before this one on ${left.from}.`);
   }
   // Two changes on one day: the group in between then never was the student's.
@@ -62,7 +62,7 @@ async function changeDates(
   stored: Listed,
   days: z.infer<typeof datesSchema>,
 ) {
-  const dates = enrolmentDates(portal.clock.utcOffset);
+  const dates = enrolmentDates(portal.clock);
   const { from, to } = days;
   let startsAt = from === undefined ? stored.startsAt : from && dates.startsAt(from);
   const endsAt = to === undefined ? stored.endsAt : to && dates.endsAt(to);

@@ -1,13 +1,5 @@
 import { eq } from 'drizzle-orm';
-import {
-  COLUMN,
-  compareRecords,
-  defineImporter,
-  distinctRows,
-  optional,
-  refuseOn,
-  type RowOf,
-} from '../imports';
+import { COLUMN, compareRecords, defineImporter, distinctRows, optional, refuseOn, type RowOf } from '../imports';
 import { newId } from '../platform/database/columns';
 import { isAnyOf, writeRows } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
@@ -67,7 +59,7 @@ async function resolveRows({ clock }: Portal, tx: Tx, rows: Row[]) {
   const namer = await subjectNamer(tx, [...groupIds.values()], clock.today());
   const nameOf = (row: Row) => namer(groupIds.get(row.group) as string, row);
   const { subjectFor, created } = await ensureSubjects(tx, rows.map(nameOf));
-  const dates = enrolmentDates(clock.utcOffset);
+  const dates = enrolmentDates(clock);
   const resolved = rows.map((row) => ({
     row: row.row,
     studentId: studentOf(row.studentNo)?.id as string,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { localeSchema, nameSchema, type Translated } from '@portal/contract/common';
-import { excerpt, inEveryLanguage, notify } from '../notifications';
+import { localeSchema, nameSchema } from '@portal/contract/common';
+import { excerpt, inEveryLanguage, notify, translated } from '../notifications';
 import { newId } from '../platform/database/columns';
 import { writeRows } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
@@ -9,9 +9,6 @@ import { audienceSchema, studentsIn } from './audience';
 import { announcements, recipients } from './tables';
 
 const oneOrEachLanguage = (text: z.ZodString) => z.union([text, z.record(localeSchema, text)]);
-const translated = (text: string | Translated): Translated =>
-  typeof text === 'string' ? inEveryLanguage(() => text) : text;
-
 export const newAnnouncementSchema = z.strictObject({
   to: audienceSchema,
   title: oneOrEachLanguage(nameSchema),

@@ -1,10 +1,8 @@
 import type { Submission } from '@portal/contract/assignments';
 import type { Locale, Translated } from '@portal/contract/common';
 import { formatMoment } from '@portal/contract/dayNames';
-import { excerpt, inEveryLanguage, type Notice } from '../notifications';
+import { excerpt, inEveryLanguage, type Unaddressed } from '../notifications';
 import type { AssignmentRow } from './tables';
-
-type Wording = Omit<Notice, 'studentIds'>;
 
 const TITLES = {
   assignment_set: { uz: 'Yangi vazifa', ru: 'Новое задание', en: 'New assignment' },
@@ -18,7 +16,7 @@ const about = (
   type: keyof typeof TITLES,
   { id, title }: AssignmentRow,
   body: (locale: Locale) => string,
-): Wording => ({
+): Unaddressed => ({
   type,
   targetRoute: `/assignment/${id}`,
   text: inEveryLanguage((locale) => ({
@@ -32,7 +30,7 @@ export const deadlineNotice = (
   assignment: AssignmentRow,
   subjectName: string,
   utcOffset: number,
-): Wording =>
+): Unaddressed =>
   about(
     type,
     assignment,

@@ -9,7 +9,6 @@ import {
   type Excuse,
   type NewExcuse,
 } from '@portal/contract/attendance';
-import { dayOf } from '@portal/contract/time';
 import { tellStudents } from '../live';
 import { notify } from '../notifications';
 import { takeTurn } from '../platform/database/queries';
@@ -41,7 +40,7 @@ async function scopeOf({ clock }: Portal, tx: Tx, studentId: string, given: NewE
   if (mark.status !== 'absent' || mark.excusedBy) {
     throw conflict('nothing_to_excuse', 'That lesson is not an unexcused absence.');
   }
-  const day = dayOf(Date.parse(lesson.start), clock.utcOffset);
+  const day = clock.dayAt(lesson.start);
   return { lessonId, from: day, to: day };
 }
 

@@ -2,11 +2,9 @@ import type { AttendanceRecord, Excuse, SubjectAttendance } from '@portal/contra
 import type { Locale } from '@portal/contract/common';
 import { formatDay, formatMoment } from '@portal/contract/dayNames';
 import { nameKey } from '../imports';
-import type { Notice } from '../notifications';
+import type { Unaddressed } from '../notifications';
 import type { Portal } from '../platform/portal';
 import type { Totals } from './totals';
-
-type Unaddressed = Omit<Notice, 'studentIds'>;
 
 const subjectRoute = ({ subjectId }: SubjectAttendance, semester: number) =>
   `/attendance-subject/${subjectId}?semester=${semester}`;

@@ -10,8 +10,5 @@ export const messageLimitOf = perPortal(({ config, clock }) => {
     PORTAL_MESSAGES_PER_MINUTE: z.coerce.number().int().positive().default(120),
   });
   const sent = new Tally(clock, MINUTE);
-  return (studentId: string) => {
-    sent.check(studentId, PORTAL_MESSAGES_PER_MINUTE);
-    sent.add(studentId);
-  };
+  return (studentId: string) => sent.spend(studentId, PORTAL_MESSAGES_PER_MINUTE);
 });

@@ -15,7 +15,7 @@ import { officeRoutes } from './officeRoutes';
 import { noteOutage } from './outages';
 import { watchOtherSignIns } from './presence';
 import { runRechecks } from './rechecks';
-import { seatLatePayers, unseatRetaker } from './schedule';
+import { seatLatePayers, unseatRetaker } from './retakePayments';
 import { sittingRoutes } from './sittingRoutes';
 import { showsScores } from './standing';
 import { studentRoutes } from './studentRoutes';

@@ -1,6 +1,6 @@
-import { LOCALES, type Locale, type Translated } from '@portal/contract/common';
+import { type Locale, type Translated } from '@portal/contract/common';
 import { formatMoment } from '@portal/contract/dayNames';
-import type { Notice } from '../notifications';
+import { inEveryLanguage, type Notice } from '../notifications';
 import type { Portal } from '../platform/portal';
 import type { StoredExam } from './tables';
 
@@ -36,13 +36,13 @@ export function noticeOf(
     const when = formatMoment(exam.startsAt, clock.utcOffset, locale);
     const place = [exam.questionSetId && ONLINE[locale], exam.room];
     const body = [subjectName, !exam.mockUntil && when, ...place].filter(Boolean).join(' · ');
-    return [locale, { title: TITLES[news][locale], body }];
+    return { title: TITLES[news][locale], body };
   };
   return {
     studentIds,
     type: 'exam',
     targetRoute: `/exam/${exam.id}`,
-    text: Object.fromEntries(LOCALES.map(textIn)) as Notice['text'],
+    text: inEveryLanguage(textIn),
     ...(news === 'noPhoto' && { onceKey: `no photo for ${exam.id}` }),
   };
 }

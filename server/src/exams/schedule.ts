@@ -1,19 +1,17 @@
-import { and, eq, gt, isNotNull, not } from 'drizzle-orm';
-import { isAhead } from '@portal/contract/exams';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { subjectById } from '../academics';
 import { tellStudents } from '../live';
 import { notify } from '../notifications';
-import { writeRows } from '../platform/database/queries';
-import type { Db, Tx } from '../platform/database/types';
+import type { Tx } from '../platform/database/types';
 import { conflict, invalid } from '../platform/errors';
 import type { Portal } from '../platform/portal';
 import { voidAttempt } from '../quizzes';
-import { attachRetakeExam, paidRetakes, type SeatedRetake } from '../retakes';
 import { scheduleExam } from '../timetable';
 import { withoutPhoto } from './missingPhotos';
 import { noticeOf, type News } from './notices';
-import { isSitting, lockExam, selectExam, standingsAt } from './sittings';
-import { endOf, stateOf } from './standing';
+import { seatRetakers } from './retakeSeats';
+import { standingsAt } from './sittings';
+import { endOf } from './standing';
 import { exams, sittings, type StoredExam } from './tables';
 
 export const MAX_DURATION_SEC = 12 * 60 * 60;
@@ -30,28 +28,6 @@ export const PAPER_EXAM = {
 };
 
 const FIXED_ONCE_BEGUN = ['startsAt', 'durationSec', 'questionSetId', 'mockUntil'] as const;
-
-/** The paid retakes of the exam's subject that have no exam which will take place. */
-async function waitingRetakes(db: Db, exam: StoredExam) {
-  const cancelled = await db
-    .select({ id: exams.id })
-    .from(exams)
-    .where(and(eq(exams.subjectId, exam.subjectId), exams.cancelled));
-  return (await paidRetakes(db, exam.subjectId)).filter(
-    ({ examId }) => !examId || cancelled.some(({ id }) => id === examId),
-  );
-}
-
-async function seatRetakers(portal: Portal, tx: Tx, exam: StoredExam): Promise<string[]> {
-  const waiting = await waitingRetakes(tx, exam);
-  const seats = waiting.map(({ studentId }) => ({ examId: exam.id, studentId }));
-  await writeRows(tx, sittings, seats, {
-    onConflict: { key: ['examId', 'studentId'], update: [] },
-  });
-  const retakeIds = waiting.map(({ id }) => id);
-  await attachRetakeExam(portal, tx, retakeIds, exam.id);
-  return seats.map(({ studentId }) => studentId);
-}
 
 async function checkChange(portal: Portal, tx: Tx, before: StoredExam, exam: StoredExam) {
   if (before.releasedAt) throw conflict('exam_released', 'Its results have been released.');
@@ -116,33 +92,4 @@ export async function saveExam(portal: Portal, tx: Tx, exam: StoredExam, before?
       unknown.map(({ id }) => id),
     ),
   ]);
-}
-
-/** Whoever pays after a retake exam was scheduled joins the first one still ahead. */
-export async function seatLatePayers(portal: Portal): Promise<void> {
-  const ahead = await portal.db
-    .select()
-    .from(exams)
-    .where(and(exams.isRetake, not(exams.cancelled), gt(exams.startsAt, portal.clock.iso())))
-    .orderBy(exams.startsAt);
-  for (const each of ahead) {
-    if ((await waitingRetakes(portal.db, each)).length === 0) continue;
-    await portal.transaction(async (tx) => {
-      const exam = await lockExam(tx, each.id);
-      await saveExam(portal, tx, exam, exam);
-    });
-  }
-}
-
-/** Takes back a seat that has not been used, so that only a new payment brings another. */
-export async function unseatRetaker(portal: Portal, tx: Tx, retake: SeatedRetake): Promise<void> {
-  const [exam] = await selectExam(tx, retake.examId).for('update');
-  const standing = exam && (await standingsAt(tx, exam)).get(retake.studentId);
-  if (!standing || standing.attempt) return;
-  const state = stateOf(standing, portal.clock.now());
-  if (isAhead(state) || state === 'cancelled') {
-    await tx.delete(sittings).where(isSitting(retake));
-    await saveExam(portal, tx, exam, exam);
-  } else if (state !== 'missed') return;
-  await attachRetakeExam(portal, tx, [retake.id], null);
 }

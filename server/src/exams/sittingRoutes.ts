@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema, instantSchema, nameSchema } from '@portal/contract/common';
-import { MAX_SCORE } from '@portal/contract/grades';
+import { scoreSchema } from '@portal/contract/grades';
 import { SECOND } from '@portal/contract/time';
 import { studentByNo, studentFinder } from '../academics';
 import type { Db, Tx } from '../platform/database/types';
@@ -39,7 +39,7 @@ const response = { 200: sittingSchema.extend({ log: z.array(entrySchema) }) };
 
 const resultsSchema = z.object({
   results: z
-    .array(z.object({ studentNo: nameSchema, score: z.number().min(0).max(MAX_SCORE) }))
+    .array(z.object({ studentNo: nameSchema, score: scoreSchema }))
     .min(1)
     .max(MAX_RESULTS),
 });

@@ -3,4 +3,3 @@ export { enrolPhoto, hasUsablePhoto, storePhoto } from './photos';
 export { FaceCheckBusy } from './pool';
 export { spendPrompt } from './prompts';
 export { facesFeature } from './routes';
-export type { Judgement } from './verdict';

@@ -6,10 +6,9 @@ import {
   studentFinder,
   subjectsOfGroups,
   subjectSpeller,
-  type StudentRecord,
   type Subject,
 } from '../academics';
-import { COLUMN, defineImporter, distinctRows, refuseOn } from '../imports';
+import { COLUMN, defineImporter, distinctRows, withKnownStudents } from '../imports';
 import { groupBy } from '../platform/groupBy';
 import { gradedSubjectFinder } from './gradedSubjects';
 import { setGrades } from './setGrades';
@@ -49,18 +48,13 @@ export const gradesImport = defineImporter({
       tx,
       allRows.map(({ studentNo }) => studentNo),
     );
-    const keyed = allRows.map((row) => ({ ...row, student: studentOf(row.studentNo) }));
-    refuseOn(
-      keyed
-        .filter(({ student }) => !student)
-        .map(({ row }) => ({ row, column: 'studentNo', cause: 'no student has this number' })),
-    );
-    const groupIds = [...new Set(keyed.map(({ student }) => (student as StudentRecord).groupId))];
+    const keyed = withKnownStudents(allRows, studentOf);
+    const groupIds = [...new Set(keyed.map(({ student }) => student.groupId))];
     const spell = await subjectSpeller(tx, groupIds);
     const names = new Map(allRows.map(({ row, subject }) => [row, subject]));
     const rows = distinctRows(
       keyed.map(({ row, student, semester, subject, score }) => {
-        const { id: studentId, groupId } = student as StudentRecord;
+        const { id: studentId, groupId } = student;
         return { row, studentId, groupId, semester, key: spell(groupId, subject).key, score };
       }),
       'score',

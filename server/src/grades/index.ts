@@ -4,9 +4,9 @@ import { gradesImport } from './gradesImport';
 import { gradeRoutes } from './routes';
 import { scaleOf } from './scale';
 
-export { setGrades, type NewGrade } from './setGrades';
+export { setGrades } from './setGrades';
 export { grades } from './tables';
-export { gradesOfStudent, type StudentGrade } from './transcript';
+export { gradesOfStudent } from './transcript';
 
 export const gradesFeature: Feature = (routes, portal) => {
   // Read now, so that a bad setting stops the start and not the first import.

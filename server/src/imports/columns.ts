@@ -1,7 +1,7 @@
 /** A table's columns as plain data, so that they can be sent to the reader's thread. */
 
 type ColumnType =
-  | { type: 'text' | 'identifier' | 'verbatim' | 'day' | 'time' | 'boolean' }
+  | { type: 'text' | 'identifier' | 'verbatim' | 'day' | 'time' }
   | { type: 'integer' | 'number'; min: number; max: number }
   | { type: 'choice'; choices: Record<string, readonly string[]> };
 
@@ -16,9 +16,7 @@ type ValueOf<C extends Column> = C extends { choices: infer Choices }
   ? keyof Choices
   : C['type'] extends 'integer' | 'number'
     ? number
-    : C['type'] extends 'boolean'
-      ? boolean
-      : string;
+    : string;
 
 /**
  * A day reads YYYY-MM-DD and a time HH:mm. An optional value is null where its cell is empty, and

@@ -1,13 +1,7 @@
 export { compareRecords } from './changes';
 export { COLUMN, optional, type RowOf } from './columns';
-export {
-  defineImporter,
-  offerImport,
-  type ImportJob,
-  type ImportOptions,
-  type ImportOutcome,
-} from './importer';
+export { defineImporter, offerImport, type ImportJob } from './importer';
 export { nameKey, tidy } from './names';
-export { describeProblem, distinctRows, refuseOn } from './problems';
+export { describeProblem, distinctRows, refuseOn, withKnownStudents } from './problems';
 export { importsFeature } from './routes';
-export { storeRows, takeImportTurn } from './run';
+export { takeImportTurn } from './run';

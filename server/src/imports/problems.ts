@@ -48,3 +48,20 @@ export function distinctRows<Row extends { row: number }>(
   refuseOn(problems);
   return [...firsts.values()];
 }
+
+/** Each row with its student. A number that nobody has refuses the file. */
+export function withKnownStudents<Row extends { row: number; studentNo: string }, Student>(
+  rows: readonly Row[],
+  studentOf: (studentNo: string) => Student | undefined,
+): (Row & { student: Student })[] {
+  const problems: ImportProblem[] = [];
+  const known = rows.flatMap((row) => {
+    const student = studentOf(row.studentNo);
+    if (student) return { ...row, student };
+    const cause = `no student has the number ${row.studentNo}`;
+    problems.push({ row: row.row, column: 'studentNo', cause });
+    return [];
+  });
+  refuseOn(problems);
+  return known;
+}

@@ -23,7 +23,7 @@ function importerOf(portal: Portal, kind: string) {
 export const takeImportTurn = (tx: Tx) => takeTurn(tx, 'import');
 
 /** Stores rows that are already read, all or nothing. Imports take turns. */
-export async function storeRows(kind: string, rows: object[], job: ImportJob) {
+async function storeRows(kind: string, rows: object[], job: ImportJob) {
   const importer = importerOf(job.portal, kind);
   const typedRows = rows as RowOf<Columns>[];
   const prepared = await importer.prepare?.(typedRows, job);

@@ -33,7 +33,7 @@ const DASHES = /^\s*[-‐-―−]+\s*$/;
 
 /** Offices put a dash where they have nothing to say, unless the column gives it a meaning. */
 function readsDashAsBlank(column: Column): boolean {
-  if (!column.optional || column.type === 'verbatim' || column.type === 'boolean') return false;
+  if (!column.optional || column.type === 'verbatim') return false;
   return column.type !== 'choice' || !Object.values(column.choices).flat().includes('-');
 }
 

@@ -1,3 +1,3 @@
-export { notify, type Notice } from './notify';
+export { notify, type Notice, type Unaddressed } from './notify';
 export { notificationsFeature } from './routes';
-export { excerpt, inEveryLanguage } from './wording';
+export { excerpt, inEveryLanguage, translated } from './wording';

@@ -14,6 +14,8 @@ export interface Notice {
   onceKey?: string;
 }
 
+export type Unaddressed = Omit<Notice, 'studentIds'>;
+
 /** Puts notices in students' feeds, and tells their open apps. */
 export async function notify(portal: Portal, tx: Tx, notices: readonly Notice[]): Promise<void> {
   const createdAt = portal.clock.iso();

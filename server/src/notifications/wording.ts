@@ -8,6 +8,10 @@ export const inEveryLanguage = <T>(write: (locale: Locale) => T): Translated<T> 
   en: write('en'),
 });
 
+/** The office may give one text for all languages. */
+export const translated = (text: string | Translated): Translated =>
+  typeof text === 'string' ? inEveryLanguage(() => text) : text;
+
 /** The start of a text that may be long, on one line. */
 export function excerpt(text: string): string {
   const characters = [...text.replace(/\s+/g, ' ').trim()];

@@ -10,6 +10,7 @@ import {
   distinctRows,
   nameKey,
   refuseOn,
+  withKnownStudents,
 } from '../imports';
 import { newId } from '../platform/database/columns';
 import { isAnyOf, writeRows } from '../platform/database/queries';
@@ -78,19 +79,10 @@ export const invoicesImport = defineImporter({
       tx,
       rows.map(({ studentNo }) => studentNo),
     );
-    refuseOn(
-      rows
-        .filter(({ studentNo }) => !studentOf(studentNo))
-        .map(({ row, studentNo }) => ({
-          row,
-          column: 'studentNo',
-          cause: `no student has the number ${studentNo}`,
-        })),
-    );
-    const listed = rows.map(({ studentNo, amountUzs, id, ...row }): Bill => {
-      const studentId = studentOf(studentNo)?.id ?? '';
+    const billed = withKnownStudents(rows, studentOf);
+    const listed = billed.map(({ studentNo, student, amountUzs, id, ...row }): Bill => {
       const names = { reference: id ?? null, referenceKey: id ? nameKey(id) : null };
-      return { ...row, ...names, studentId, amountTiyin: toTiyin(amountUzs) };
+      return { ...row, ...names, studentId: student.id, amountTiyin: toTiyin(amountUzs) };
     });
     const { bills, repeats } = dropRepeats(
       distinctRows(listed, 'id', ({ referenceKey, row }) => JSON.stringify(referenceKey ?? row)),

@@ -1,4 +1,4 @@
-import { dayOf, toIso, type Day } from '@portal/contract/time';
+import { dayOf, startOfDay, toIso, type Day } from '@portal/contract/time';
 
 /** The server's time. Rules read it here, never from Date or the database, so `--now` holds. */
 export class Clock {
@@ -27,6 +27,16 @@ export class Clock {
     const instant = this.now();
     if (instant !== this.written.instant) this.written = { instant, text: toIso(instant) };
     return this.written.text;
+  }
+
+  /** The university's day on which an instant falls. */
+  dayAt(instant: string): Day {
+    return dayOf(Date.parse(instant), this.utcOffset);
+  }
+
+  /** The instant at which the university's day begins. */
+  dawnOf(day: Day): string {
+    return toIso(startOfDay(day, this.utcOffset));
   }
 
   today(): Day {

@@ -36,6 +36,12 @@ export class Tally {
     throw new PortalError(429, 'too_many_requests', message, { retryAfterSec });
   }
 
+  /** Counts one more act, unless that is past the limit. */
+  spend(key: string, limit: number): void {
+    this.check(key, limit);
+    this.add(key);
+  }
+
   private openWindow(key: string) {
     const window = this.windows.get(key);
     return window && window.endsAt > this.clock.now() ? window : undefined;

@@ -6,17 +6,15 @@ import { testRoutes } from './routes';
 // The question runner. An owner (a topic, an exam) calls `ownAttempts` once, stores the id from
 // `saveQuestionSet`, calls `startAttempt` for a student who may start, and hears `attemptGraded`.
 export {
-  answersOfAttempt,
   attemptById,
   attemptsOfOwners,
   extendAttempt,
   holdAttempt,
-  isHeld,
   releaseAttempt,
   startAttempt,
   voidAttempt,
 } from './attempts';
-export { attemptGraded, gradeIfOverdue, submitAttempt, type GradedAttempt } from './grading';
+export { attemptGraded, gradeIfOverdue } from './grading';
 export { ownAttempts } from './owners';
 export { questionsOfSet, saveQuestionSet } from './questionSets';
 export { testOf } from './studentView';

@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import { invoicePaid, invoiceRefunded, invoiceVoided } from '../payments';
 import type { Feature } from '../platform/http/types';
 import { changeRetakes } from './applications';
-import { officeRoutes, studentRoutes } from './routes';
+import { officeRoutes } from './officeRoutes';
+import { studentRoutes } from './studentRoutes';
 import { retakes } from './tables';
 
 export { attachRetakeExam, paidRetakes } from './applications';

@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { dayOf } from '@portal/contract/time';
 import type { Holiday } from '@portal/contract/timetable';
 import { attends, subjectsOfGroups, type Enrolment, type Subject } from '../academics';
 import { notify, type Notice } from '../notifications';
@@ -51,7 +50,7 @@ export async function announce(portal: Portal, tx: Tx, news: News): Promise<void
 
   function noticeOf([first, ...others]: [Change, ...Change[]]) {
     const starts = [first, ...others].map(({ lesson }) => lesson.start).sort();
-    const days = starts.map((start) => dayOf(Date.parse(start), utcOffset));
+    const days = starts.map((start) => portal.clock.dayAt(start));
     const day = days.find((each) => each >= today) ?? today;
     const toDay = `/?day=${day}`;
     if (news.holiday) return { text: holidayText(news.holiday, days), targetRoute: toDay };

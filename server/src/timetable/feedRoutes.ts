@@ -76,8 +76,7 @@ export function feedRoutes({ open, student }: Routes, portal: Portal): void {
         await db.select().from(calendarFeeds).where(eq(calendarFeeds.token, params.token)),
         'calendar',
       );
-      fetches.check(params.token, FETCHES_PER_MINUTE);
-      fetches.add(params.token);
+      fetches.spend(params.token, FETCHES_PER_MINUTE);
       const { suspended, locale } = await studentById(db, studentId);
       if (suspended) throw new PortalError(403, 'suspended', 'This account is suspended.');
       const sources = await timetableCache(portal).load(studentId);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daySchema } from '@portal/contract/common';
 import { daysBetween } from '@portal/contract/time';
 import { holidaySchema } from '@portal/contract/timetable';
+import { translated } from '../notifications';
 import { invalid } from '../platform/errors';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
@@ -25,7 +26,7 @@ export function holidayRoutes(office: Api, portal: Portal): void {
     querystring: z.strictObject({ through: daySchema.optional() }),
     response,
   };
-  const translated = z.object({ uz: tidyNameSchema, ru: tidyNameSchema, en: tidyNameSchema });
+  const eachLanguage = z.object({ uz: tidyNameSchema, ru: tidyNameSchema, en: tidyNameSchema });
 
   office.get('/holidays', { schema: { summary: 'Every holiday', response } }, async () => ({
     holidays: await holidaysIn(portal.db),
@@ -36,13 +37,12 @@ export function holidayRoutes(office: Api, portal: Portal): void {
     {
       schema: {
         summary: 'Make a day, or each day "through" another, a holiday; its lessons are cancelled',
-        body: z.strictObject({ name: z.union([tidyNameSchema, translated]) }),
+        body: z.strictObject({ name: z.union([tidyNameSchema, eachLanguage]) }),
         ...oneOrMoreDays,
       },
     },
     (request) => {
-      const { name } = request.body;
-      const names = typeof name === 'string' ? { uz: name, ru: name, en: name } : name;
+      const names = translated(request.body.name);
       const days = daysOf(request.params.date, request.query.through);
       return writeInTurn(portal, request, async (tx) => ({
         holidays: await setHolidays(portal, tx, days, names),

@@ -1,5 +1,5 @@
 import { and, between, gte, isNull, lt } from 'drizzle-orm';
-import { addDays, DAY, daysBetween, startOfDay, toIso, type Day } from '@portal/contract/time';
+import { addDays, DAY, daysBetween, startOfDay, type Day } from '@portal/contract/time';
 import type { Holiday } from '@portal/contract/timetable';
 import { tellStudents } from '../live';
 import { writeRows } from '../platform/database/queries';
@@ -35,10 +35,13 @@ export async function holidayFinder({ clock }: Portal, db: Db) {
 
 /** Cancels or restores the lessons of these days. Exams keep the dates that they were given. */
 async function applyToLessons(portal: Portal, tx: Tx, days: Day[], name?: Holiday['name']) {
-  const dawn = (day: Day) => toIso(startOfDay(day, portal.clock.utcOffset));
+  const { clock } = portal;
   const changes = new Changes(portal, tx);
   for (const day of days) {
-    const onThatDay = and(gte(lessons.start, dawn(day)), lt(lessons.start, dawn(addDays(day, 1))));
+    const onThatDay = and(
+      gte(lessons.start, clock.dawnOf(day)),
+      lt(lessons.start, clock.dawnOf(addDays(day, 1))),
+    );
     const held = await tx
       .select()
       .from(lessons)

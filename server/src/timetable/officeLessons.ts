@@ -1,5 +1,5 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
-import { dayOf, HOUR, toIso } from '@portal/contract/time';
+import { HOUR, toIso } from '@portal/contract/time';
 import {
   announceGroups,
   ensureSubjects,
@@ -94,7 +94,7 @@ export async function addLesson(portal: Portal, tx: Tx, given: NewLesson) {
   checkTimes(values);
   const groupIds = await requireGroups(tx, [group].flat());
   const semesterOf = await semesterFinder(tx, groupIds);
-  const day = dayOf(Date.parse(values.start), portal.clock.utcOffset);
+  const day = portal.clock.dayAt(values.start);
   const taught = groupIds.map((groupId) => ({
     groupId,
     name,

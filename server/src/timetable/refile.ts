@@ -1,5 +1,4 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { dayOf } from '@portal/contract/time';
 import { ensureSubjects, moveSubject, semesterFinder, subjectsOfGroups } from '../academics';
 import type { Subject } from '../academics';
 import { grades } from '../grades';
@@ -44,7 +43,7 @@ export async function refileLessons(portal: Portal, tx: Tx, groupIds: readonly s
     const bySubject = groupBy(inferred, ({ subjectId }) => subjectId);
     for (const subject of await subjectsOfGroups(tx, some)) {
       const bySemester = groupBy(bySubject.get(subject.id) ?? [], ({ start }) =>
-        semesterOf(subject.groupId, dayOf(Date.parse(start), portal.clock.utcOffset)),
+        semesterOf(subject.groupId, portal.clock.dayAt(start)),
       );
       for (const [semester, theirs] of bySemester) {
         if (semester === subject.semester) continue;

@@ -1,13 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { HOUR } from '@portal/contract/time';
 import { found, notFound } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
-import { sameSecret } from '../platform/secrets';
 import { urlOf } from './store';
 import { uploads, type Upload } from './tables';
-
-/** Long enough to watch a recorded lecture, with breaks. */
-const LINK_LIFETIME = 6 * HOUR;
 
 type SharingRule = (studentId: string, url: string) => Promise<boolean>;
 const sharingRulesOf = perPortal((): SharingRule[] => []);
@@ -27,19 +22,4 @@ export async function readableUpload(portal: Portal, studentId: string, id: stri
     if (await allows(studentId, urlOf(id))) return upload;
   }
   throw notFound('file');
-}
-
-const signLink = (portal: Portal, id: string, until: number) =>
-  portal.sign('file link', `${id} ${until}`);
-
-/** An address that needs no token, for players and viewers that cannot send one. */
-export function linkTo(portal: Portal, id: string): string {
-  const until = portal.clock.now() + LINK_LIFETIME;
-  return `/files/${id}?until=${until}&signature=${signLink(portal, id, until)}`;
-}
-
-export function linkedUpload(portal: Portal, id: string, until: number, signature: string) {
-  const valid = until > portal.clock.now() && sameSecret(signature, signLink(portal, id, until));
-  if (!valid) throw notFound('file');
-  return uploadById(portal, id);
 }

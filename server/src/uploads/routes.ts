@@ -9,16 +9,19 @@ import {
   storedFileSchema,
   UPLOAD_TYPES,
 } from '@portal/contract/uploads';
-import { PortalError } from '../platform/errors';
+import { notFound, PortalError } from '../platform/errors';
 import { receiveFile } from '../platform/http/multipart';
 import type { Feature } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
-import { linkedUpload, linkTo, readableUpload, uploadById } from './access';
+import { linkQuerySchema, signedLinks } from '../platform/signedLinks';
+import { readableUpload, uploadById } from './access';
 import { looseBytesOf, removeAbandonedFiles, saveFile } from './store';
 import type { Upload } from './tables';
 
 const MAX_OFFICE_FILE_BYTES = 2048 * 1024 * 1024;
 const MAX_LOOSE_BYTES = 50 * MAX_FILE_BYTES;
+/** Long enough to watch a recorded lecture, with breaks. */
+const LINK_LIFETIME = 6 * HOUR;
 export const VIDEO_TYPES = ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm'];
 export const AUDIO_TYPES = [
   'audio/mpeg',
@@ -31,7 +34,7 @@ export const AUDIO_TYPES = [
   'audio/ogg; codecs=opus',
 ];
 
-export const sendUpload = ({ files }: Portal, reply: FastifyReply, upload: Upload) =>
+const sendUpload = ({ files }: Portal, reply: FastifyReply, upload: Upload) =>
   reply
     .type(upload.mime)
     .header('content-disposition', contentDisposition(upload.name, { type: 'inline' }))
@@ -39,6 +42,7 @@ export const sendUpload = ({ files }: Portal, reply: FastifyReply, upload: Uploa
     .sendFile(files.relativePathOf(upload.id), files.root, { contentType: false });
 
 export const uploadsFeature: Feature = ({ open, student, office }, portal) => {
+  const links = signedLinks(portal, 'file link', LINK_LIFETIME);
   const uploadSchema = {
     summary: 'Store the file in the multipart field "file"',
     consumes: ['multipart/form-data'],
@@ -93,23 +97,16 @@ export const uploadsFeature: Feature = ({ open, student, office }, portal) => {
     },
     async ({ studentId, params }) => {
       const { id } = await readableUpload(portal, studentId, params.id);
-      return { url: linkTo(portal, id) };
+      return { url: `/files/${id}?${links.queryFor(id)}` };
     },
   );
   open.get(
     '/files/:id',
-    {
-      schema: {
-        ...readSchema,
-        querystring: z.object({ until: z.coerce.number(), signature: z.string().max(100) }),
-      },
+    { schema: { ...readSchema, querystring: linkQuerySchema } },
+    async ({ params: { id }, query }, reply) => {
+      if (!links.admits(id, query)) throw notFound('file');
+      return sendUpload(portal, reply, await uploadById(portal, id));
     },
-    async ({ params, query }, reply) =>
-      sendUpload(
-        portal,
-        reply,
-        await linkedUpload(portal, params.id, query.until, query.signature),
-      ),
   );
 
   portal.jobs.every(HOUR, 'remove abandoned files', () => removeAbandonedFiles(portal));

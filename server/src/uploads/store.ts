@@ -25,7 +25,7 @@ const holdersBut = (holder: string) => sql`array_remove(${uploads.holders}, ${ho
 export const urlOf = (id: string) => `${URL_PREFIX}${id}`;
 export const uploadIdOf = (url: string) => url.replace(URL_PREFIX, '');
 
-export const asStoredFile = ({ id, name, mime, sizeBytes }: Upload): StoredFile => ({
+const asStoredFile = ({ id, name, mime, sizeBytes }: Upload): StoredFile => ({
   name,
   url: urlOf(id),
   mime,

@@ -3,7 +3,7 @@ import { readTable } from '../../src/imports/table';
 
 const text = { type: 'text', optional: true, aliases: [] };
 
-export const LESSON_COLUMNS = {
+const LESSON_COLUMNS = {
   date: COLUMN.date,
   start: COLUMN.start,
   end: COLUMN.end,

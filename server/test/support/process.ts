@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { OFFICE_KEY } from './client';
 
-export const PORTAL_BIN = fileURLToPath(new URL('../../dist/bin/portal.js', import.meta.url));
+const PORTAL_BIN = fileURLToPath(new URL('../../dist/bin/portal.js', import.meta.url));
 
 const launch = (args, { env, cwd }, stdio) =>
   spawn(process.execPath, [PORTAL_BIN, ...args], {

@@ -1,5 +1,5 @@
 import { and, gte, lt, lte } from 'drizzle-orm';
-import { addDays, daysBetween, startOfDay, toIso } from '@portal/contract/time';
+import { addDays, daysBetween } from '@portal/contract/time';
 import { findGroups, groupNamesIn } from '../../academics';
 import type { ImportJob } from '../../imports';
 import { isAnyOf } from '../../platform/database/queries';
@@ -37,14 +37,13 @@ export async function declaredLessons(db: Db, job: ImportJob) {
   if (unknown.length > 0) throw invalid(`No group is named ${unknown.join(', ')}.`);
 
   const { clock } = job.portal;
-  const dawnOf = (day: string) => toIso(startOfDay(day, clock.utcOffset));
   const groupIds = [...idByName.values()];
   const held = await selectTaught(
     db,
     and(
       isAnyOf(lessons.groupId, groupIds),
-      gte(lessons.start, dawnOf(from)),
-      lt(lessons.start, dawnOf(addDays(to, 1))),
+      gte(lessons.start, clock.dawnOf(from)),
+      lt(lessons.start, clock.dawnOf(addDays(to, 1))),
       lte(lessons.end, clock.iso()),
     ),
   );

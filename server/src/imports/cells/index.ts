@@ -8,12 +8,7 @@ import { readIdentifier, readText, readVerbatim } from './texts';
 import { readTime } from './times';
 
 export { BadCell };
-export type Value = string | number | boolean;
-
-const YES_OR_NO = {
-  yes: ['y', 'true', '1', '+', 'ha', 'да', 'истина'],
-  no: ['n', 'false', '0', '-', 'yoʻq', 'нет', 'ложь'],
-};
+export type Value = string | number;
 
 function choiceReader(choices: Record<string, readonly string[]>) {
   const keyOf = (word: string) => wordKey(word) || nameKey(word);
@@ -44,10 +39,6 @@ function readerOf(column: Column, allCells: () => (Cell | undefined)[]): (cell: 
       return (cell) => readNumber(cell, column);
     case 'choice':
       return choiceReader(column.choices);
-    case 'boolean': {
-      const read = choiceReader(YES_OR_NO);
-      return (cell) => read(cell) === 'yes';
-    }
     case 'day': {
       const order = dayOrderOf(allCells());
       return (cell) => readDay(cell, order);

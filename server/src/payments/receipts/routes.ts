@@ -1,7 +1,6 @@
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { z } from 'zod';
 import { idParamsSchema } from '@portal/contract/common';
 import { MINUTE } from '@portal/contract/time';
 import { fileLinkSchema } from '@portal/contract/uploads';
@@ -9,7 +8,7 @@ import { studentById } from '../../academics';
 import { notFound } from '../../platform/errors';
 import type { Routes } from '../../platform/http/types';
 import type { Portal } from '../../platform/portal';
-import { sameSecret } from '../../platform/secrets';
+import { linkQuerySchema, signedLinks } from '../../platform/signedLinks';
 import { creditOf, type Attempt } from '../ledger';
 import { receiptOf, type Receipt } from './content';
 
@@ -25,7 +24,7 @@ export function receiptRoutes({ open, student, office }: Routes, portal: Portal)
     max: RECEIPTS_KEPT,
     fetchMethod: async (_key, _stale, { context }) => (await import('./pdf')).drawReceipt(context),
   });
-  const sign = (id: string, until: number) => portal.sign('receipt link', `${id} ${until}`);
+  const links = signedLinks(portal, 'receipt link', LINK_LIFETIME);
 
   async function send(reply: FastifyReply, paid: Attempt) {
     const payer = await studentById(db, paid.invoice.studentId);
@@ -60,15 +59,15 @@ export function receiptRoutes({ open, student, office }: Routes, portal: Portal)
     },
     async ({ studentId, params }) => {
       const { id } = (await ownCredit(studentId, params.id)).invoice;
-      const until = clock.now() + LINK_LIFETIME;
-      return { url: `/receipts/${id}?until=${until}&signature=${sign(id, until)}` };
+      return { url: `/receipts/${id}?${links.queryFor(id)}` };
     },
   );
-  const querystring = z.object({ until: z.coerce.number(), signature: z.string().max(100) });
-  open.get('/receipts/:id', { schema: { ...schema, querystring } }, async (request, reply) => {
-    const { id } = request.params;
-    const { until, signature } = request.query;
-    if (until <= clock.now() || !sameSecret(signature, sign(id, until))) throw notFound('receipt');
-    return send(reply, await creditOf(db, id));
-  });
+  open.get(
+    '/receipts/:id',
+    { schema: { ...schema, querystring: linkQuerySchema } },
+    async ({ params: { id }, query }, reply) => {
+      if (!links.admits(id, query)) throw notFound('receipt');
+      return send(reply, await creditOf(db, id));
+    },
+  );
 }

@@ -1,7 +1,7 @@
-import ical, { type VEvent } from 'node-ical';
-import { timeOf } from '@portal/contract/time';
+import type { VEvent } from 'node-ical';
 import { UnreadableFile } from '../../problems';
 import { lineNamed, refuseLine, type EventLines, type Line } from './lines';
+import { DURATION, parse, readAddedDate, timeLine, zoneOf } from './times';
 
 // node-ical drops or guesses at what it does not understand. So it is given one event at a time,
 // with only lines that were checked here, and a zone on every time.
@@ -9,12 +9,9 @@ import { lineNamed, refuseLine, type EventLines, type Line } from './lines';
 const TEXTS = ['SUMMARY', 'LOCATION'];
 const TIMES = ['DTSTART', 'DTEND', 'EXDATE', 'RECURRENCE-ID'];
 const AT_MOST_ONCE = [...TEXTS, 'DTSTART', 'DTEND', 'DURATION', 'RECURRENCE-ID', 'RRULE'];
-const STAMP = /^(\d{4})(\d\d)(\d\d)(T([01]\d|2[0-3])[0-5]\d[0-5]\dZ?)?$/;
-const DURATION = /^\+?P(?=.*\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?$/;
 const RULE_PART =
   /^(FREQ=[A-Z]+|UNTIL=\d{8}(T\d{6}Z?)?|(COUNT|INTERVAL)=0*[1-9]\d*|WKST=[A-Z]{2}|BY(DAY|MONTHDAY|YEARDAY|WEEKNO|MONTH|SETPOS|HOUR|MINUTE|SECOND)=[-+,\w]+)$/;
 const TOO_OFTEN = /^FREQ=(SECOND|MINUTE|HOUR)LY|^BY(SECOND|MINUTE)=.*,/;
-const GUESSED_ZONE = /^(tzone:|Customized Time Zone|\(no TZ)/;
 export const LIST_EACH = 'export the calendar with each lesson as an event of its own';
 
 export interface AddedDate {
@@ -36,49 +33,6 @@ export interface CalendarEvent {
   parsed: VEvent;
 }
 
-const parse = (lines: string[]) =>
-  ical.sync.parseICS(['BEGIN:VEVENT', 'UID:event', ...lines, 'END:VEVENT'].join('\n'))
-    .event as VEvent;
-
-/** A fixed offset, as node-ical takes it in place of a zone. */
-export const zoneAtOffset = (utcOffset: number) =>
-  `(UTC${utcOffset < 0 ? '-' : '+'}${timeOf(Math.abs(utcOffset), 0)})`;
-
-const knownZones = new Set<string>();
-
-function checkZone(line: Line, zone: string): void {
-  if (knownZones.has(zone) || /^\(UTC[+-]\d\d:\d\d\)$/.test(zone)) return;
-  try {
-    if (GUESSED_ZONE.test(zone)) throw new RangeError(zone);
-    const timeZone = parse([`DTSTART;TZID="${zone}":20270101T000000`]).start.tz ?? '';
-    new Intl.DateTimeFormat('en', { timeZone });
-    knownZones.add(zone);
-  } catch {
-    throw refuseLine(line, `the time zone (TZID) "${zone}" is unknown; use one like Asia/Tashkent`);
-  }
-}
-
-function zoneOf({ parameters, value }: Line): string | undefined {
-  if (/Z$/i.test(value)) return 'UTC';
-  const [, quoted, bare] = /;TZID=(?:"([^"]*)"|([^;]*))/i.exec(parameters) ?? [];
-  return quoted ?? bare;
-}
-
-function isRealStamp(stamp: string): boolean {
-  const [, year, month, day] = STAMP.exec(stamp) ?? [];
-  return new Date(`${year}-${month}-${day}`).getUTCDate() === Number(day);
-}
-
-function timeLine(line: Line, usualZone: string): string {
-  const value = line.value.toUpperCase().replaceAll(' ', '');
-  const bad = value.split(',').find((stamp) => !isRealStamp(stamp));
-  if (bad !== undefined) throw refuseLine(line, `"${bad.slice(0, 40)}" is not a date or a time`);
-  if (!value.includes('T') || value.endsWith('Z')) return `${line.name}:${value}`;
-  const zone = zoneOf(line) ?? usualZone;
-  checkZone(line, zone);
-  return `${line.name};TZID="${zone}":${value}`;
-}
-
 function ruleLine(line: Line): string {
   const parts = line.value.toUpperCase().split(';').filter(Boolean);
   const tooOften = parts.find((part) => TOO_OFTEN.test(part));
@@ -98,21 +52,6 @@ function checkedLine(line: Line, usualZone: string): string[] {
   if (name === 'RRULE') return [ruleLine(line)];
   if (TIMES.includes(name)) return [timeLine(line, usualZone)];
   return name === 'DURATION' || TEXTS.includes(name) ? [`${name}:${value}`] : [];
-}
-
-/** A day alone takes the time of the event's start, and a period has its own end or length. */
-function readAddedDate(line: Line, start: Line, usualZone: string) {
-  const [stamp = '', until] = line.value.toUpperCase().trim().split('/');
-  const timed = stamp.includes('T')
-    ? { ...line, value: stamp }
-    : { ...line, parameters: '', value: stamp + start.value.slice(8) };
-  const as = (name: string, time: Line) => timeLine(time, usualZone).replace(line.name, name);
-  const lines = [as('DTSTART', timed)];
-  if (until) {
-    lines.push(DURATION.test(until) ? `DURATION:${until}` : as('DTEND', { ...line, value: until }));
-  }
-  const parsed = parse(lines);
-  return { start: parsed.start.getTime(), end: until ? parsed.end?.getTime() : undefined };
 }
 
 function holdsOnwards(change: Line | undefined): boolean {

@@ -3,9 +3,10 @@ import { DAY, dayOf, HOUR, MINUTE, timeOf } from '@portal/contract/time';
 import { groupBy } from '../../../platform/groupBy';
 import { UnreadableFile } from '../../problems';
 import { MAX_ROWS, sheetOf, type Reader } from '../format';
-import { readEvent, zoneAtOffset } from './event';
+import { readEvent } from './event';
 import { lineNamed, splitCalendar } from './lines';
 import { occurrencesOf, type Occurrence } from './occurrences';
+import { zoneAtOffset } from './times';
 
 const ENDLESS_RULE_REACH = 183 * DAY;
 const LONGEST_LESSON = 12 * HOUR;

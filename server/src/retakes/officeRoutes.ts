@@ -1,26 +1,13 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 import { idParamsSchema, idSchema } from '@portal/contract/common';
 import { toSoum, toTiyin } from '@portal/contract/money';
-import {
-  retakeListSchema,
-  retakeRequestSchema,
-  retakeSchema,
-  retakeStateSchema,
-} from '@portal/contract/retakes';
+import { retakeSchema, retakeStateSchema } from '@portal/contract/retakes';
 import { tellStudents } from '../live';
 import { found } from '../platform/errors';
-import { once } from '../platform/http/once';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
-import {
-  applicationsOf,
-  apply,
-  retakeById,
-  selectRetakes,
-  showRetake,
-  standingOf,
-} from './applications';
+import { retakeById, selectRetakes } from './applications';
 import { decide, decisionSchema, DEFAULT_DAYS_TO_PAY, feeUzsSchema } from './decisions';
 import { retakeFee, retakes } from './tables';
 
@@ -30,45 +17,6 @@ const feeSchema = z.object({
   amountUzs: feeUzsSchema,
   daysToPay: z.number().int().min(1).max(365).default(DEFAULT_DAYS_TO_PAY),
 });
-
-export function studentRoutes(student: Api, portal: Portal): void {
-  const listQuery = applicationsOf(portal.db, sql.placeholder('studentId')).prepare('retakes');
-  const feeQuery = portal.db.select().from(retakeFee).prepare('retake_fee');
-
-  student.get(
-    '/retakes',
-    {
-      schema: {
-        summary: "The student's applications, and the failed subjects open to apply for",
-        response: { 200: retakeListSchema },
-      },
-    },
-    async ({ studentId }) => {
-      const applications = await listQuery.execute({ studentId });
-      const { eligible } = await standingOf(portal, portal.db, studentId, applications);
-      const [fee] = await feeQuery.execute();
-      const feeUzs = fee ? toSoum(fee.amountTiyin) : null;
-      return { retakes: applications.map(showRetake), eligible, feeUzs };
-    },
-  );
-
-  student.post(
-    '/retakes',
-    {
-      schema: {
-        summary: 'Apply to retake a failed subject',
-        body: retakeRequestSchema,
-        response: { 200: retakeSchema },
-      },
-    },
-    (request) =>
-      once(portal, request, async (tx) => {
-        const { studentId, body } = request;
-        const wish = { studentId, subjectId: body.subjectId, note: body.note || null };
-        return showRetake(await apply(portal, tx, wish));
-      }),
-  );
-}
 
 export function officeRoutes(office: Api, portal: Portal): void {
   const { db } = portal;
