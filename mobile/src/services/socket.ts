@@ -61,8 +61,14 @@ export function openSocket(path: string, { onOpen, onMessage }: SocketHandlers):
     expectSignOfLife();
   }
 
+  // After a long time away the first try often meets an expired token, so the second must be quick.
+  function startAfresh() {
+    failures = 0;
+    connect();
+  }
+
   connect();
-  const stops = [foreground.subscribe(connect), network.subscribe(connect)];
+  const stops = [foreground.subscribe(startAfresh), network.subscribe(startAfresh)];
   return {
     send(message) {
       if (socket?.readyState !== WebSocket.OPEN) return false;

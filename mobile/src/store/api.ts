@@ -28,6 +28,8 @@ export const refreshCopy =
 export const api = createApi({
   baseQuery: fakeBaseQuery<string>(),
   tagTypes: TOPICS,
+  // By default a change waits for every read under way, whatever its topic.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: FRESH_FOR_SECONDS,

@@ -5,7 +5,7 @@ import { foreground, network } from '@/services/presence';
 import { reachability } from '@/services/transport';
 import { accountSlice, reachabilityFound } from './account';
 import { api } from './api';
-import { copiesSlice } from './copies';
+import { copiesSlice, type Read } from './copies';
 import { outboxSlice } from './outbox';
 import { remindersSlice } from './reminders';
 import { settingsSlice } from './settings';
@@ -41,6 +41,12 @@ network.subscribe((online) => online || noteReachability(false));
 /** Reads again whatever is on screen of these topics, and resolves when that is over. */
 export async function refreshTopics(topics: readonly Topic[]): Promise<void> {
   if (topics.length === 0) return;
+  const underWay = () =>
+    store
+      .dispatch(api.util.getRunningQueriesThunk())
+      .filter(({ arg }) => topics.includes((arg as Read).topic));
   store.dispatch(api.util.invalidateTags([...topics]));
-  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+  await Promise.all(underWay());
+  // A read that had set out before the change starts again once it has ended.
+  await Promise.all(underWay());
 }
