@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MINUTE } from '@portal/contract/time';
 import { hasUnsentWork, signIn, signOut } from '@/services/account';
 import { enqueue, flushOutbox } from '@/services/outbox';
+import { network as signal } from '@/services/presence';
 import { store } from '@/store';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 
@@ -100,4 +101,18 @@ test('sign-out leaves nothing of the student on the phone', async () => {
   expect(
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
   ).not.toContain('aziza');
+});
+
+test('an offline sign-out ends the session on the server once the signal returns', async () => {
+  offline();
+  await signOut();
+  await settle();
+  online();
+  for (const up of [true, false, true]) {
+    signal.emit(up);
+    await settle();
+  }
+  expect(network.calls).toMatchObject([
+    { path: '/auth/logout', body: { refreshToken: 'refresh aziza' } },
+  ]);
 });

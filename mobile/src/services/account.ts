@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { signedInSchema, studentSchema, type Login, type Student } from '@portal/contract/accounts';
 import { forgetCopies } from '@/storage/copies';
 import { deviceStorage, DRAFTS, studentStorage } from '@/storage/storage';
@@ -13,12 +12,11 @@ import { fileShelf } from './fileShelf';
 import { restoreOutbox } from './outbox';
 import { restoreReminders } from './reminders';
 import { dataOf } from './replies';
+import { revokeSessions } from './revocations';
 import { beginSession, currentSession, dropSession, resumeSession, sessionExpiry } from './session';
-import { secretStore } from './secretStore';
 import { exchange } from './transport';
 
 const STUDENT_KEY = 'student';
-const UNREVOKED_KEY = 'portal.v1.unrevoked';
 
 /** Tells that a student's session is over on this phone, by their choice or not. */
 export const departures = createEmitter<[{ studentId: string; signedOut: boolean }]>();
@@ -47,26 +45,8 @@ function leave(signedOut: boolean) {
 // Drafts and the outbox stay, for when the same student signs in again.
 sessionExpiry.subscribe(() => leave(false));
 
-/** Ends on the server the sessions that were signed out of, which may have been offline. */
-async function revokeSessions(...newTokens: string[]): Promise<void> {
-  const stored = z
-    .array(z.string())
-    .parse(JSON.parse((await secretStore.read(UNREVOKED_KEY)) ?? '[]'));
-  const tokens = [...stored, ...newTokens];
-  if (tokens.length === 0) return;
-  await secretStore.write(UNREVOKED_KEY, JSON.stringify(tokens));
-  for (const refreshToken of tokens) {
-    dataOf(
-      await exchange({ method: 'POST', path: '/auth/logout', body: { refreshToken } }),
-      z.unknown(),
-    );
-  }
-  await secretStore.remove(UNREVOKED_KEY);
-}
-const revokeWhenPossible = (...tokens: string[]) => void revokeSessions(...tokens).catch(() => {});
-
 export async function restoreAccount(): Promise<void> {
-  revokeWhenPossible();
+  revokeSessions();
   const student = await deviceStorage.read(STUDENT_KEY, studentSchema);
   if (!student) return;
   if (await resumeSession(student.id)) {
@@ -80,6 +60,7 @@ export async function restoreAccount(): Promise<void> {
 export async function signIn(body: Login): Promise<void> {
   const reply = await exchange({ method: 'POST', path: '/auth/login', body });
   const { student, ...tokens } = dataOf(reply, signedInSchema);
+  revokeSessions();
   await beginSession(student.id, tokens);
   await openShelves(student.id);
   appLock.open();
@@ -96,7 +77,7 @@ export async function hasUnsentWork(): Promise<boolean> {
 export async function signOut(): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  revokeWhenPossible(session.refreshToken);
+  revokeSessions(session.refreshToken);
   await dropSession();
   leave(true);
   forgetCopies(session.studentId);
