@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { useAssignmentErrands } from '@/hooks/useAssignmentErrands';
+import { useDeadlineReminders } from '@/hooks/useDeadlineReminders';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { signIn, signOut } from '@/services/account';
 import { alarms } from '@/services/alarms';
@@ -12,18 +12,7 @@ import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 import { at } from './support/timetables';
 
 jest.mock('expo-router', () => ({}));
-jest.mock('@/services/alarms', () => {
-  const set = new Map();
-  return {
-    alarms: {
-      all: set,
-      permission: async () => 'granted',
-      scheduledKeys: async () => [...set.keys()],
-      set: async (alarm) => void set.set(alarm.key, alarm),
-      cancel: async (key) => void set.delete(key),
-    },
-  };
-});
+jest.mock('@/services/alarms', () => jest.requireActual('./support/fakeAlarms'));
 
 const network = installFakeNetwork();
 const iso = (time) => new Date(at(time)).toISOString();
@@ -63,7 +52,7 @@ beforeEach(async () => {
   await signOut();
   await signIn({ login: 'aziza', password: 'x' });
   changeSettings({ locale: 'en', reminderLeadHours: 24 });
-  renderHook(useAssignmentErrands, {
+  renderHook(useDeadlineReminders, {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
   });
   await expectAlarmsAt('2027-02-11 18:00', '2027-02-12 17:00');

@@ -5,13 +5,14 @@ import { QuestionRunner } from '@/components/quizzes/QuestionRunner';
 import { i18n } from '@/locales';
 import { signIn, signOut } from '@/services/account';
 import { newId } from '@/services/newId';
-import { handleTestItems } from '@/services/testOutbox';
+import { handleKinds } from '@/services/outbox';
+import { OUTBOX_KINDS } from '@/services/outboxKinds';
 import { refreshTopics, store } from '@/store';
 import { answerAfterTap, countdown } from '@/utils/quizzes';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 
 const network = installFakeNetwork();
-handleTestItems();
+handleKinds(OUTBOX_KINDS);
 
 const QUESTION = {
   id: '1',

@@ -7,26 +7,18 @@ import { alarms } from '@/services/alarms';
 import { boot } from '@/services/boot';
 import { catchUp } from '@/services/catchUp';
 import { clock } from '@/services/clock';
+import { enqueue } from '@/services/outbox';
 import { changeSettings } from '@/services/preferences';
 import { syncAlarms } from '@/services/reminders';
+import { store } from '@/store';
+import { wait } from '@/utils/wait';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 import { at, lessonAt, timetableOf } from './support/timetables';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), navigate: jest.fn(), canDismiss: () => false },
 }));
-jest.mock('@/services/alarms', () => {
-  const set = new Map();
-  return {
-    alarms: {
-      all: set,
-      permission: jest.fn(async () => 'granted'),
-      scheduledKeys: async () => [...set.keys()].filter((key) => set.get(key).fireAt),
-      set: async (alarm) => void set.set(alarm.key, alarm),
-      cancel: async (key) => void set.delete(key),
-    },
-  };
-});
+jest.mock('@/services/alarms', () => jest.requireActual('./support/fakeAlarms'));
 
 const PHONE_AHEAD = 2 * HOUR;
 const network = installFakeNetwork();
@@ -120,6 +112,18 @@ test('a background refresh shows each new notification once', async () => {
   alarms.all.clear();
   await catchUp();
   expect(scheduled()).toEqual([]);
+});
+
+test('a background refresh sends the outbox, and outlasts the sending', async () => {
+  const { answer } = network;
+  network.answer = () => undefined;
+  await enqueue({ kind: 'note', method: 'POST', path: '/notes', body: {} });
+  await jest.advanceTimersByTimeAsync(0);
+
+  network.answer = async (call) => (call.path === '/notes' && (await wait(100)), answer(call));
+  const leftWhenOver = catchUp().then(() => store.getState().outbox);
+  await jest.advanceTimersByTimeAsync(200);
+  expect(await leftWhenOver).toEqual([]);
 });
 
 test('a session that the server ends while the app is closed leaves no alarm behind', async () => {

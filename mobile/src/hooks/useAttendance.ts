@@ -9,8 +9,3 @@ export function useAttendance(semester?: number | string) {
   const other = useCachedRead(isOther ? semesterAttendanceRead(wanted) : null);
   return { read: isOther ? other : current, current: current.data };
 }
-
-/** Keeps the copy fresh for the timetable's rows, and ready for a time without a network. */
-export function useAttendanceErrands(): void {
-  useCachedRead(attendanceRead);
-}

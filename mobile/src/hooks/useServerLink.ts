@@ -12,10 +12,10 @@ import { useCachedRead } from './useCachedRead';
 /** Keeps a signed-in app and the server in step: live changes, the outbox and the profile. */
 export function useServerLink(): void {
   useEffect(() => {
-    flushOutbox();
+    void flushOutbox();
     const socket = openSocket('/events', {
       onOpen() {
-        flushOutbox();
+        void flushOutbox();
         void refreshTopics(TOPICS);
       },
       onMessage: (message) =>

@@ -35,7 +35,7 @@ export function useTest(id: string) {
   }, [awaitsServer]);
 
   useEffect(() => {
-    if (!held) flushOutbox();
+    if (!held) void flushOutbox();
   }, [held, running]);
 
   return { read, test, timeUp, begun, submitting };

@@ -1,6 +1,11 @@
 import { restoreAccount } from './account';
 import { clock } from './clock';
+import { handleKinds } from './outbox';
+import { OUTBOX_KINDS } from './outboxKinds';
 import { restorePreferences } from './preferences';
+
+// Here and not in a component, since the background task sends the outbox and draws nothing.
+handleKinds(OUTBOX_KINDS);
 
 let booting: Promise<unknown> | undefined;
 

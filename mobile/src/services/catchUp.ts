@@ -12,21 +12,25 @@ import { scheduleOf } from '@/utils/timetable/schedule';
 import { alarms } from './alarms';
 import { boot } from './boot';
 import { clock } from './clock';
+import { flushOutbox } from './outbox';
 import { selectLocale } from './preferences';
 import { setReminders, syncAlarms } from './reminders';
 import { currentSession } from './session';
 
 const MAX_SHOWN_AT_ONCE = 5;
 
-async function moveReminders(): Promise<void> {
+async function moveLessonReminders(): Promise<void> {
   const timetable = await store.dispatch(refreshCopy(timetableRead));
   const schedule = scheduleOf(timetable, clock.utcOffset());
-  const { lessonReminderMinutes, reminderLeadHours } = store.getState().settings;
+  const { lessonReminderMinutes } = store.getState().settings;
   await setReminders(
     'lessons',
     lessonReminders(i18n.t, schedule, lessonReminderMinutes, clock.now()),
   );
+}
 
+async function moveDeadlineReminders(): Promise<void> {
+  const { reminderLeadHours } = store.getState().settings;
   const { assignments } = await store.dispatch(refreshCopy(assignmentsRead));
   const format = createFormat(i18n.t, selectLocale(store.getState()), clock.utcOffset());
   await setReminders(
@@ -48,12 +52,20 @@ async function showNews(): Promise<void> {
   }
 }
 
-/** What a closed app does when the system wakes it: follow changes, and show what is new. */
+/** What a closed app does when the system wakes it: send, follow changes, and show what is new. */
 export async function catchUp(): Promise<void> {
   await boot();
+  // Beside the rest, since a large upload can take all the time that the system gives.
+  const sending = flushOutbox();
   try {
-    if (currentSession()) await moveReminders().then(showNews);
+    if (!currentSession()) return;
+    await moveLessonReminders();
+    await showNews();
+    // Work that has just been handed in needs no reminder.
+    await sending;
+    await moveDeadlineReminders();
   } finally {
+    await sending;
     // Offline, fired alarms still leave places to fill. After a session's end, none may stay.
     await syncAlarms();
   }

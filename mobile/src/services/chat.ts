@@ -37,7 +37,7 @@ export function holdChatSocket(): () => void {
   holders++;
   socket ??= openSocket('/chat', {
     onOpen() {
-      flushOutbox();
+      void flushOutbox();
       void refreshTopics(['chat']);
     },
     onMessage(frame) {

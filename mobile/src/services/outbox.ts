@@ -14,7 +14,7 @@ import { uploadFile } from './uploads';
 
 const STORAGE_KEY = 'outbox';
 
-export type NewItem = Pick<OutboxItem, 'kind' | 'method' | 'path' | 'body'> & Partial<OutboxItem>;
+type NewItem = Pick<OutboxItem, 'kind' | 'method' | 'path' | 'body'> & Partial<OutboxItem>;
 
 /** What a feature may add to the handling of its kind of item. */
 export interface KindHandling {
@@ -25,7 +25,7 @@ export interface KindHandling {
 }
 
 const handling = new Map<string, KindHandling>();
-const busyLanes = new Set<string>();
+const busyLanes = new Map<string, Promise<void>>();
 const waits = new Map<string, { failures: number; timer: ReturnType<typeof setTimeout> }>();
 
 const items = () => store.getState().outbox;
@@ -86,12 +86,10 @@ async function recordFailure(item: OutboxItem, error: unknown): Promise<boolean>
   return true;
 }
 
-async function drain(lane: string): Promise<void> {
-  if (busyLanes.has(lane)) return;
+async function sendInOrder(lane: string): Promise<void> {
   const { failures = 0, timer } = waits.get(lane) ?? {};
   clearTimeout(timer);
   waits.delete(lane);
-  busyLanes.add(lane);
   const next = () => items().find((item) => item.lane === lane && item.state !== 'refused');
   for (let item = next(); item; item = next()) {
     const sending = item;
@@ -109,9 +107,16 @@ async function drain(lane: string): Promise<void> {
   busyLanes.delete(lane);
 }
 
-export function flushOutbox(): void {
-  new Set(items().map(({ lane }) => lane)).forEach((lane) => void drain(lane));
+function drain(lane: string): Promise<void> {
+  // Deferred, so that the lane is marked busy before an empty one is freed.
+  const draining = busyLanes.get(lane) ?? Promise.resolve(lane).then(sendInOrder);
+  busyLanes.set(lane, draining);
+  return draining;
 }
+
+/** Resolves once every lane is empty or has to wait. */
+export const flushOutbox = (): Promise<unknown> =>
+  Promise.all(items().map(({ lane }) => drain(lane)));
 onFreshChance(flushOutbox);
 
 export async function restoreOutbox(studentId: string): Promise<void> {
@@ -141,7 +146,7 @@ export async function enqueue(given: NewItem): Promise<string> {
 
 export async function retry(id: string): Promise<void> {
   await save(changed(id, { state: 'queued', errorCode: undefined }));
-  flushOutbox();
+  void flushOutbox();
 }
 
 /** Removes an item, and its files unless they go back to a draft. */
@@ -151,4 +156,5 @@ export async function discard(id: string, { keepFiles = false } = {}): Promise<v
   if (!keepFiles) await Promise.all(files.map((file) => fileShelf.remove(file)));
 }
 
-export const handleKind = (kind: string, how: KindHandling) => void handling.set(kind, how);
+export const handleKinds = (kinds: Record<string, KindHandling>) =>
+  Object.entries(kinds).forEach(([kind, how]) => handling.set(kind, how));

@@ -2,7 +2,7 @@ import { materialSchema, type Progress } from '@portal/contract/study';
 import { store } from '@/store';
 import { amendCopy } from '@/store/copies';
 import { materialRead, topicRead } from '@/store/reads/study';
-import { enqueue, handleKind } from './outbox';
+import { enqueue, type KindHandling } from './outbox';
 
 export const PROGRESS_KIND = 'progress';
 
@@ -20,17 +20,15 @@ export const queueProgress = (materialId: string, progress: Progress, justFinish
     topics: justFinished ? ['study'] : [],
   });
 
-export function handleProgressItems(): void {
-  handleKind(PROGRESS_KIND, {
-    async onSent(_item, reply) {
-      const saved = materialSchema.parse(reply);
-      await store.dispatch(amendCopy(materialRead(saved.id), (old) => ({ ...old, ...saved })));
-      await store.dispatch(
-        amendCopy(topicRead(saved.topicId), (topic) => ({
-          ...topic,
-          materials: topic.materials.map((old) => (old.id === saved.id ? saved : old)),
-        })),
-      );
-    },
-  });
-}
+export const progressHandling: KindHandling = {
+  async onSent(_item, reply) {
+    const saved = materialSchema.parse(reply);
+    await store.dispatch(amendCopy(materialRead(saved.id), (old) => ({ ...old, ...saved })));
+    await store.dispatch(
+      amendCopy(topicRead(saved.topicId), (topic) => ({
+        ...topic,
+        materials: topic.materials.map((old) => (old.id === saved.id ? saved : old)),
+      })),
+    );
+  },
+};

@@ -6,7 +6,7 @@ import type { OutboxItem } from '@/store/outbox';
 import { testRead } from '@/store/reads/quizzes';
 import { Failure } from '@/utils/failure';
 import { latestAnswers } from '@/utils/quizzes';
-import { enqueue, handleKind } from './outbox';
+import { enqueue, type KindHandling } from './outbox';
 import { request } from './session';
 
 export const ANSWER_KIND = 'answer';
@@ -46,11 +46,10 @@ export const queueSubmission = (testId: string) =>
   });
 
 /** Sends a kind of item, and writes the reply into the test's copy before the item leaves. */
-function handleWith<Reply>(
-  kind: string,
+function handlingWith<Reply>(
   schema: z.ZodType<Reply>,
   amend: (test: Test, reply: Reply) => Test,
-) {
+): KindHandling {
   async function deliver({ method, path, body, lane }: OutboxItem) {
     try {
       const reply = await request({ method, path, body }, schema);
@@ -64,10 +63,8 @@ function handleWith<Reply>(
       await refreshTopics(['tests']);
     }
   }
-  handleKind(kind, { deliver });
+  return { deliver };
 }
 
-export function handleTestItems(): void {
-  handleWith(ANSWER_KIND, answerSchema, withAnswer);
-  handleWith(SUBMIT_KIND, testSchema, (_test, finished) => finished);
-}
+export const answerHandling = handlingWith(answerSchema, withAnswer);
+export const submitHandling = handlingWith(testSchema, (_test, finished) => finished);

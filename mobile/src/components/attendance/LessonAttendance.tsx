@@ -28,7 +28,7 @@ function RiskWarning({ lesson, onBrand, canMiss }: LessonProps & Readonly<{ canM
 
 /**
  * On a timetable row: a past lesson's mark, or a warning on a coming lesson of a subject at risk.
- * It only looks at the copy, which `useAttendanceErrands` keeps fresh.
+ * It only looks at the copy, which `useOfflineCopies` keeps fresh.
  */
 export function LessonAttendance({ lesson, onBrand }: LessonProps) {
   const { t } = useTranslation();

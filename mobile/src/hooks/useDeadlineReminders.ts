@@ -1,7 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { handleKind } from '@/services/outbox';
-import { SUBMISSION_KIND, submissionHandling } from '@/services/submissions';
 import { assignmentsRead } from '@/store/reads/assignments';
 import { deadlineReminders } from '@/utils/deadlineReminders';
 import { useSetting } from './useAppState';
@@ -9,9 +7,7 @@ import { useCachedRead } from './useCachedRead';
 import { useFormat } from './useFormat';
 import { useReminders } from './useReminders';
 
-export function useAssignmentErrands(): void {
-  useEffect(() => handleKind(SUBMISSION_KIND, submissionHandling), []);
-
+export function useDeadlineReminders(): void {
   const { t } = useTranslation();
   const format = useFormat();
   const leadHours = useSetting('reminderLeadHours');
