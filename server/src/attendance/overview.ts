@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Attendance, Excuse } from '@portal/contract/attendance';
 import { dayOf } from '@portal/contract/time';
-import { attends, memberships, subjectById } from '../academics';
+import { attends, memberships, type Subject } from '../academics';
 import { isAnyOf } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import type { Portal } from '../platform/portal';
@@ -55,6 +55,15 @@ async function loadLedger(portal: Portal, studentId: string) {
 }
 type Loaded = Awaited<ReturnType<typeof loadLedger>>;
 
+const partOf = (ledger: Ledger, isWanted: (subject: Subject) => boolean): Ledger => ({
+  ...ledger,
+  lessons: ledger.lessons.filter(({ subject }) => isWanted(subject)),
+  taken: ledger.taken.filter(isWanted),
+});
+
+const totalsOf = (portal: Portal, ledger: Ledger) =>
+  totalAttendance(subjectRowsOf(portal, ledger), rulesOf(portal));
+
 /** The latest that has begun in the student's group, by its dates or by its lessons. */
 function currentSemester(loaded: Loaded, now: number): number {
   const { ledger, groupId, ownSemester, begunSemester } = loaded;
@@ -87,34 +96,29 @@ export async function attendanceOf(
   chosen?: number,
 ): Promise<Attendance> {
   const loaded = await loadLedger(portal, studentId);
-  const { lessons, taken } = loaded.ledger;
   const now = portal.clock.now();
   const current = currentSemester(loaded, now);
   const semester = chosen ?? current;
-  const ledger = {
-    ...loaded.ledger,
-    lessons: lessons.filter(({ subject }) => subject.semester === semester),
-    taken: taken.filter((subject) => subject.semester === semester),
-  };
+  const ledger = partOf(loaded.ledger, (subject) => subject.semester === semester);
   const latestMarked = ledger.lessons.findLast(
     ({ id, startsAt }) => startsAt <= now && ledger.markOf(id),
   );
   const semesters = new Set([current]);
-  for (const { subject } of lessons) semesters.add(subject.semester);
+  for (const { subject } of loaded.ledger.lessons) semesters.add(subject.semester);
   return {
     semester,
     semesters: [...semesters].sort((a, b) => a - b),
     markedUpTo: latestMarked ? dayOf(latestMarked.startsAt, portal.clock.utcOffset) : null,
-    ...totalAttendance(subjectRowsOf(portal, ledger), rulesOf(portal)),
+    ...totalsOf(portal, ledger),
     excuses: excusesOfSemester(portal, ledger, semester === current),
   };
 }
 
 /** Whether unexcused hours bar the student from the subject's final. Not for use in a transaction. */
 export async function isBarred(portal: Portal, studentId: string, subjectId: string) {
-  const { semester } = await subjectById(portal.db, subjectId);
-  const { subjects } = await attendanceOf(portal, studentId, semester);
-  return subjects.some(
-    (each) => each.barred && [each.subjectId, ...each.formerSubjectIds].includes(subjectId),
-  );
+  const { ledger } = await loadLedger(portal, studentId);
+  const isIt = ({ id }: Subject) => id === subjectId;
+  const asked = ledger.taken.find(isIt) ?? ledger.lessons.find((it) => isIt(it.subject))?.subject;
+  const part = partOf(ledger, (it) => it.key === asked?.key && it.semester === asked.semester);
+  return totalsOf(portal, part).subjects.some(({ barred }) => barred);
 }
