@@ -8,7 +8,8 @@ import { newId } from '@/services/newId';
 import { handleKinds } from '@/services/outbox';
 import { OUTBOX_KINDS } from '@/services/outboxKinds';
 import { refreshTopics, store } from '@/store';
-import { answerAfterTap, countdown } from '@/utils/quizzes';
+import { countdown } from '@/utils/countdown';
+import { answerAfterTap } from '@/utils/quizzes';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 
 const network = installFakeNetwork();

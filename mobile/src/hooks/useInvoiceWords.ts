@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PROVIDER_NAMES, type Channel, type Invoice } from '@portal/contract/payments';
+import { dotted } from '@/utils/dotted';
 import { useFormat } from './useFormat';
 
 export function useInvoiceWords() {
@@ -8,8 +9,7 @@ export function useInvoiceWords() {
   const channel = (name: Channel) => (name === 'bank' ? t('payments.bank') : PROVIDER_NAMES[name]);
   return {
     channel,
-    purpose: ({ kind, description }: Invoice) =>
-      [t(`payments.kinds.${kind}`), description].filter(Boolean).join(' · '),
+    purpose: ({ kind, description }: Invoice) => dotted([t(`payments.kinds.${kind}`), description]),
     /** When and how it was paid, or else when it is due. */
     when: ({ paidAt, provider, dueDate }: Invoice) =>
       paidAt && provider

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { dayOf, MINUTE, type Day } from '@portal/contract/time';
+import { dayOf, MINUTE, SECOND, type Day } from '@portal/contract/time';
 import { clock } from '@/services/clock';
 import { isInFront } from '@/services/presence';
 
@@ -33,6 +33,9 @@ export function useClockValue<Value extends string | number | boolean | undefine
 
 /** University time, rounded down to the step. */
 export const useNow = (step = MINUTE): number => useClockValue((now) => now, step);
+
+export const useSecondsUntil = (instant: string): number =>
+  useClockValue((now) => Math.max(0, Math.floor((Date.parse(instant) - now) / SECOND)), SECOND);
 
 export const useToday = (): Day => useClockValue((now) => dayOf(now, clock.utcOffset()));
 

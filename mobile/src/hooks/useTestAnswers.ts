@@ -34,4 +34,3 @@ export function useTestAnswers(test: Test) {
     },
   };
 }
-export type TestAnswers = ReturnType<typeof useTestAnswers>;

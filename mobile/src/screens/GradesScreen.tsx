@@ -13,6 +13,7 @@ import { SemesterChips } from '@/components/study/SemesterChips';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { useFormat } from '@/hooks/useFormat';
 import { gradesRead } from '@/store/reads/grades';
+import { dotted } from '@/utils/dotted';
 
 function Gpa({
   label,
@@ -43,7 +44,7 @@ function GradeRow({ subjectId, subjectName, score, credits, letter, failed }: Re
     <ListRow
       testID={`grade-${subjectId}`}
       title={subjectName}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={dotted(facts)}
       trailing={
         <View accessible role="img" aria-label={t('grades.grade', { letter })} className="px-2">
           <AppText size="title" tone={failed ? 'bad' : 'text'}>

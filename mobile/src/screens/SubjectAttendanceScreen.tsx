@@ -11,7 +11,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { useAttendance } from '@/hooks/useAttendance';
 import { useUnsentExcuses } from '@/hooks/useUnsentExcuses';
 import { ROW_FILTERS, rowsOf, subjectWithId, type RowFilter } from '@/utils/attendance/rows';
-import { dotted } from '@/utils/attendance/wording';
+import { dotted } from '@/utils/dotted';
 
 export function SubjectAttendanceScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { Answer, Question } from '@portal/contract/quizzes';
-import { HOUR, SECOND, toIso } from '@portal/contract/time';
+import { toIso } from '@portal/contract/time';
 
 /** The latest answer to each question, by question id. */
 export function latestAnswers(answers: readonly Answer[]): Map<string, Answer> {
@@ -25,10 +25,4 @@ export function answerAfterTap(
     choice: kept.includes(optionId) ? kept.filter((id) => id !== optionId) : [...kept, optionId],
     savedAt: toIso(Math.max(now, last ? Date.parse(last.savedAt) + 1 : now)),
   };
-}
-
-/** 04:59 or 1:04:59. */
-export function countdown(seconds: number): string {
-  const hours = Math.floor((seconds * SECOND) / HOUR);
-  return `${hours > 0 ? `${hours}:` : ''}${toIso(seconds * SECOND).slice(14, 19)}`;
 }

@@ -1,49 +1,31 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attendance, Excuse } from '@portal/contract/attendance';
-import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { withdrawExcuse, type UnsentExcuse } from '@/services/excuses';
 import { discard, retry } from '@/services/outbox';
 import { rowsOf } from '@/utils/attendance/rows';
-import { dotted, scopeText, statusOf } from '@/utils/attendance/wording';
+import { scopeText, statusOf } from '@/utils/attendance/wording';
+import { dotted } from '@/utils/dotted';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
 import { ErrorBanner } from '../ErrorBanner';
 import { FileRow } from '../FileRow';
 import { ProgressBar } from '../ProgressBar';
+import { RemoveButton } from '../RemoveButton';
 import { BadgedTitle } from './BadgedTitle';
 
 function WithdrawButton({ withdraw }: Readonly<{ withdraw: () => Promise<void> }>) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const action = useAction(withdraw);
-  const label = t('attendance.withdraw');
   return (
-    <>
-      <ErrorBanner code={action.errorCode} />
-      <Button
-        testID="withdraw-button"
-        variant="secondary"
-        label={label}
-        busy={action.busy}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        destructive
-        open={asking}
-        title={t('attendance.withdrawQuestion')}
-        confirmLabel={label}
-        onCancel={() => setAsking(false)}
-        onConfirm={() => {
-          setAsking(false);
-          void action.run();
-        }}
-      />
-    </>
+    <RemoveButton
+      testID="withdraw-button"
+      label={t('attendance.withdraw')}
+      question={t('attendance.withdrawQuestion')}
+      remove={withdraw}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { isAhead, type Exam, type ExamState } from '@portal/contract/exams';
 import { SECOND } from '@portal/contract/time';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/utils/dotted';
 import { stateAt } from '@/utils/exams';
 import { AppText } from '../AppText';
 import { StatusBadge, type Status } from '../StatusBadge';
@@ -47,7 +48,7 @@ export function ExamFacts({ exam, now }: Readonly<{ exam: Exam; now: number }>) 
     <>
       <AppText size="small">{when}</AppText>
       <AppText size="small" tone="muted">
-        {details.filter(Boolean).join(' · ')}
+        {dotted(details)}
       </AppText>
       <View className="flex-row flex-wrap gap-1.5 pt-1">
         {!(obstacle && state === 'open') && (

@@ -2,11 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exam } from '@portal/contract/exams';
-import { SECOND } from '@portal/contract/time';
 import { useCaptureBlock, useExamWatch } from '@/hooks/useExamSession';
-import { useNow } from '@/hooks/useNow';
+import { useSecondsUntil } from '@/hooks/useNow';
 import { examJudge } from '@/services/faceCheck';
-import { countdown } from '@/utils/quizzes';
+import { countdown } from '@/utils/countdown';
 import { Banner } from '../Banner';
 import { DialogOverlay } from '../ConfirmDialog';
 import { ErrorBanner } from '../ErrorBanner';
@@ -18,10 +17,6 @@ import { Watermark } from './Watermark';
 
 const WATERMARK = <Watermark />;
 
-function useTimeUntil(instant: string) {
-  return Math.max(0, Math.floor((Date.parse(instant) - useNow(SECOND)) / SECOND));
-}
-
 function PauseNotice({ until }: Readonly<{ until: string }>) {
   const { t } = useTranslation();
   return (
@@ -29,7 +24,7 @@ function PauseNotice({ until }: Readonly<{ until: string }>) {
       testID="exam-paused"
       tone="warning"
       icon="pause-circle"
-      text={t('exams.paused', { time: countdown(useTimeUntil(until)) })}
+      text={t('exams.paused', { time: countdown(useSecondsUntil(until)) })}
       detail={t('exams.pausedHint')}
     />
   );
@@ -37,7 +32,7 @@ function PauseNotice({ until }: Readonly<{ until: string }>) {
 
 function StartNotice({ at }: Readonly<{ at: string }>) {
   const { t } = useTranslation();
-  const seconds = useTimeUntil(at);
+  const seconds = useSecondsUntil(at);
   if (seconds === 0) return null;
   const text = t('exams.admitted', { time: countdown(seconds) });
   return <Banner tone="good" icon="checkmark-circle" text={text} />;

@@ -3,6 +3,7 @@ import type { Refund } from '@portal/contract/payments';
 import { useFormat } from '@/hooks/useFormat';
 import { useInvoiceWords } from '@/hooks/useInvoiceWords';
 import { useMoney } from '@/hooks/useMoney';
+import { dotted } from '@/utils/dotted';
 import { Banner } from '../Banner';
 
 export function RefundNotice({ refund }: Readonly<{ refund: Refund }>) {
@@ -22,7 +23,7 @@ export function RefundNotice({ refund }: Readonly<{ refund: Refund }>) {
       tone="info"
       icon="arrow-undo"
       text={t(returnedAt ? 'payments.returned' : 'payments.returning')}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={dotted(facts)}
     />
   );
 }

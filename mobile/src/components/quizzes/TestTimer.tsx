@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SECOND } from '@portal/contract/time';
-import { useNow } from '@/hooks/useNow';
+import { useSecondsUntil } from '@/hooks/useNow';
 import { TINT_CLASS } from '@/styles/tones';
-import { countdown } from '@/utils/quizzes';
+import { countdown } from '@/utils/countdown';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -11,7 +10,7 @@ const URGENT_SECONDS = 60;
 
 export function TestTimer({ deadline }: Readonly<{ deadline: string }>) {
   const { t } = useTranslation();
-  const seconds = Math.max(0, Math.floor((Date.parse(deadline) - useNow(SECOND)) / SECOND));
+  const seconds = useSecondsUntil(deadline);
   const tone = seconds <= URGENT_SECONDS ? 'bad' : 'accent';
   const time = countdown(seconds);
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlaybackWatch } from '@/hooks/usePlaybackWatch';
 import type { PlayerProps } from '@/types/study';
-import { countdown } from '@/utils/quizzes';
+import { countdown } from '@/utils/countdown';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RoundButton } from '../RoundButton';

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Material } from '@portal/contract/study';
 import { useProgress } from '@/hooks/useProgress';
-import { countdown } from '@/utils/quizzes';
+import { countdown } from '@/utils/countdown';
+import { dotted } from '@/utils/dotted';
 import { ListRow } from '../ListRow';
 import { StatusBadge } from '../StatusBadge';
 import { useProgressText } from './MaterialFrame';
@@ -20,13 +21,13 @@ export function MaterialRow({ material }: Readonly<{ material: Material }>) {
   const { id, kind, title, durationSec } = material;
   const progress = useProgress(material);
   const label = useProgressText(progress);
-  const length = durationSec && countdown(durationSec);
+  const length = durationSec ? countdown(durationSec) : undefined;
   return (
     <ListRow
       testID={`material-${kind}-${id}`}
       icon={ICONS[kind]}
       title={title}
-      detail={[t(`study.kind.${kind}`), length].filter(Boolean).join(' · ')}
+      detail={dotted([t(`study.kind.${kind}`), length])}
       onPress={() => router.push(`/material/${id}`)}
     >
       {label && (

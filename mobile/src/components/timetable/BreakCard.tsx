@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { placeOf } from '@portal/contract/timetable';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/utils/dotted';
 import { moveBetween } from '@/utils/timetable/agenda';
 import type { TimedLesson } from '@/utils/timetable/schedule';
-import { joinWords } from '@/utils/timetable/wording';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeading } from './CardHeading';
@@ -26,7 +26,7 @@ export function BreakCard({ after, before }: BreakCardProps) {
         </AppText>
       </CardHeading>
       <AppText size="title" tone="on-brand">
-        {joinWords([t('timetable.break'), length])}
+        {dotted([t('timetable.break'), length])}
       </AppText>
       {move && (
         <Fact

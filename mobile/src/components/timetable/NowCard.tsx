@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { showLesson } from '@/hooks/useTimetableSheet';
+import { dotted } from '@/utils/dotted';
 import type { TimedLesson } from '@/utils/timetable/schedule';
-import { joinWords } from '@/utils/timetable/wording';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeading } from './CardHeading';
@@ -16,7 +16,7 @@ import { TimeLeft } from './TimeLeft';
 export function NowCard({ lesson }: Readonly<{ lesson: TimedLesson }>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = joinWords([t('timetable.now'), t(`timetable.types.${lesson.type}`)]);
+  const label = dotted([t('timetable.now'), t(`timetable.types.${lesson.type}`)]);
   return (
     <Card variant="brand" testID="now-card" onPress={() => showLesson(lesson.id)}>
       <CardHeading label={label} tone="on-brand">

@@ -8,6 +8,7 @@ import {
   type SubjectAttendance,
 } from '@portal/contract/attendance';
 import type { Status } from '@/components/StatusBadge';
+import { dotted } from '../dotted';
 import type { Format } from '../format';
 import { rowOfLesson, type LessonRow } from './rows';
 
@@ -39,8 +40,7 @@ export function statusOfSubject(t: TFunction, { barred, atRisk }: SubjectAttenda
   return barred || atRisk ? statusOf(t, barred ? 'barred' : 'atRisk') : undefined;
 }
 
-export const dotted = (parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export { dotted };
 
 /** The category in the student's language, then the text as it was written. */
 export function reasonText(t: TFunction, category?: ReasonCategory, text?: string | null): string {

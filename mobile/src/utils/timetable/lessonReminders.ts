@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { MINUTE, timeOf } from '@portal/contract/time';
 import { placeOf } from '@portal/contract/timetable';
+import { dotted } from '../dotted';
 import type { Reminder } from '../reminders';
 import { isHeld, type Schedule } from './schedule';
-import { joinWords } from './wording';
 
 /** A reminder for each lesson still to be held. A null lead turns them off. */
 export function lessonReminders(
@@ -20,7 +20,7 @@ export function lessonReminders(
       at: lesson.startsAt - leadMinutes * MINUTE,
       until: lesson.startsAt,
       title: lesson.subjectName,
-      body: joinWords([
+      body: dotted([
         t('timetable.startsAt', { time: timeOf(lesson.startsAt, schedule.utcOffset) }),
         placeOf(lesson),
       ]),

@@ -7,7 +7,7 @@ export type TimelineEntry =
   | { kind: 'gap'; key: string; length: number }
   | { kind: 'now'; key: string };
 
-export function progressOf({ startsAt, endsAt }: TimedLesson, now: number): Progress {
+function progressOf({ startsAt, endsAt }: TimedLesson, now: number): Progress {
   if (now < startsAt) return 'coming';
   return now < endsAt ? 'current' : 'past';
 }

@@ -6,9 +6,6 @@ import type { Format } from '../format';
 import { isHeld } from './schedule';
 import { nearness } from './weeks';
 
-export const joinWords = (parts: readonly (string | null | undefined)[], separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
-
 /** A teacher to add to the end of a line, with initials kept beside the name. */
 export const andTeacher = ({ teacherName }: Lesson): string =>
   teacherName && ` · ${teacherName.replaceAll('. ', '.\u00A0')}`;
@@ -52,6 +49,6 @@ export function formerTime(format: Format, lesson: Lesson): string | undefined {
   if (!lesson.previous?.start && !lesson.previous?.end) return undefined;
   const { start, end } = { ...lesson, ...lesson.previous };
   const day = format.dayOf(start);
-  const otherDay = day === format.dayOf(lesson.start) ? undefined : format.day(day);
-  return joinWords([otherDay, format.timeSpan(start, end)], ', ');
+  const span = format.timeSpan(start, end);
+  return day === format.dayOf(lesson.start) ? span : `${format.day(day)}, ${span}`;
 }

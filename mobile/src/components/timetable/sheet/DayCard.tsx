@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@portal/contract/time';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/utils/dotted';
 import type { Agenda } from '@/utils/timetable/agenda';
 import type { Schedule, TimedLesson } from '@/utils/timetable/schedule';
-import { joinWords } from '@/utils/timetable/wording';
 import { AppText } from '../../AppText';
 import { Fact } from '../Fact';
 import { SheetLessonRow } from './SheetLessonRow';
@@ -28,7 +28,7 @@ export function DayCard({ schedule, agenda, day, ...props }: DayCardProps) {
       className="gap-2 rounded-card border border-sheet-line bg-sheet-card p-3"
     >
       <AppText size="small" strong tone="on-brand" role="heading" aria-level={2}>
-        {joinWords([format.dayTitle(day), day === agenda.today ? t('timetable.today') : undefined])}
+        {dotted([format.dayTitle(day), day === agenda.today ? t('timetable.today') : undefined])}
       </AppText>
       {holiday && (
         <Fact icon="sparkles" tone="on-brand-warning">

@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import type { Day } from '@portal/contract/time';
 import { useFormat } from '@/hooks/useFormat';
 import { isHeld, type Schedule } from '@/utils/timetable/schedule';
-import { joinWords } from '@/utils/timetable/wording';
 import { AppText } from '../../AppText';
 
 const MAX_DOTS = 5;
@@ -33,7 +32,7 @@ export function DayCell({ schedule, day, today, chosen, withWeekday, onPress }: 
     <Pressable
       role="radio"
       aria-checked={chosen}
-      aria-label={joinWords(description, ', ')}
+      aria-label={description.filter(Boolean).join(', ')}
       testID={`day-${day}`}
       onPress={() => onPress(day)}
       className={`min-h-11 flex-1 items-center justify-center rounded-button border py-1 active:opacity-70 ${chosen ? 'bg-on-brand' : 'bg-brand-shade'} ${day === today ? 'border-on-brand' : 'border-transparent'}`}

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { closeSheet } from '@/hooks/useTimetableSheet';
+import { dotted } from '@/utils/dotted';
 import type { Agenda } from '@/utils/timetable/agenda';
 import type { Schedule, TimedLesson } from '@/utils/timetable/schedule';
-import { formerTime, joinWords } from '@/utils/timetable/wording';
+import { formerTime } from '@/utils/timetable/wording';
 import { AppText } from '../../AppText';
 import { LessonAttendance } from '../../attendance/LessonAttendance';
 import { Button } from '../../Button';
@@ -45,7 +46,7 @@ export function LessonDetails({ schedule, agenda, lesson, onBack }: LessonDetail
     <SheetBody>
       <SheetHeader
         title={lesson.subjectName}
-        subtitle={joinWords([
+        subtitle={dotted([
           t(`timetable.types.${lesson.type}`),
           subgroup && t('timetable.subgroup', { name: subgroup }),
         ])}
