@@ -21,7 +21,7 @@ export function AnnouncementScreen() {
       read={read}
     >
       {announcement && (
-        <Card>
+        <Card testID="announcement">
           <AppText size="heading" role="heading" aria-level={2}>
             {announcement.title}
           </AppText>
