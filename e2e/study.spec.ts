@@ -161,6 +161,30 @@ test('a lecture keeps its place, size and theme, and reads offline with its imag
   await expect.poll(async () => (await stored(materials[0])).finished).toBe(true);
 });
 
+test('a lecture opens from its copy at once, and follows a later place from another device', async ({
+  page,
+  uni,
+}) => {
+  const paragraphs = Array.from({ length: 90 }, (_, index) => `Paragraph ${index} of the text.`);
+  const { student, materials, stored } = await enrol(uni, {
+    materials: [{ kind: 'lecture', title: 'Waves', body: paragraphs.join('\n\n') }],
+  });
+  const path = `/materials/${materials[0].id}`;
+  await signIn(page, uni, student, `/material/${materials[0].id}`);
+  await expect(page.getByText(paragraphs[89])).toBeAttached();
+  await ok(student.put(`${path}/progress`, { pagePos: 41 }));
+
+  const held = [];
+  await page.route(`**${path}`, (route) => void held.push(route));
+  await page.reload();
+  await expect(page.getByText(paragraphs[0])).toBeInViewport();
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await held[0].continue();
+  await expect(page.getByText(paragraphs[40])).toBeInViewport();
+  await expect(page.getByText(paragraphs[38])).not.toBeInViewport();
+  expect(await stored(materials[0])).toMatchObject({ pagePos: 41, finished: false });
+});
+
 test('a PDF, a video and an audio file resume after a reload, and from another device', async ({
   page,
   uni,

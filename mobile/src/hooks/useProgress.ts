@@ -66,6 +66,15 @@ export function useSavedPlace(material: Material) {
 
   /** Read it when a viewer starts, and again if it has to start afresh. */
   const currentPlace = useCallback(() => state.latest, [state]);
-  return { progress, currentPlace, report, errorCode };
+
+  /** Takes over a place that another device has saved since, if there is one. */
+  function takeLaterPlace(): Progress | undefined {
+    if ((progress.savedAt ?? '') <= (state.latest.savedAt ?? '')) return undefined;
+    const moved = progress.pagePos !== state.latest.pagePos;
+    Object.assign(state, { latest: progress, saved: progress });
+    return moved ? progress : undefined;
+  }
+
+  return { progress, currentPlace, takeLaterPlace, report, errorCode };
 }
 export type SavedPlace = ReturnType<typeof useSavedPlace>;

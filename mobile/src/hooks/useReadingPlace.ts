@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -12,7 +12,8 @@ import type { SavedPlace } from './useProgress';
 const SETTLE_MS = 60;
 
 /** Keeps a scrolling lecture on the same words through loading and resizing, and saves the place. */
-export function useReadingPlace(blockCount: number, { currentPlace, report }: SavedPlace) {
+export function useReadingPlace(blockCount: number, place: SavedPlace) {
+  const { progress, currentPlace, takeLaterPlace, report } = place;
   const ref = useRef<ScrollView>(null);
   const [page] = useState(() => ({
     heights: [] as number[],
@@ -23,15 +24,30 @@ export function useReadingPlace(blockCount: number, { currentPlace, report }: Sa
     timer: undefined as ReturnType<typeof setTimeout> | undefined,
   }));
   const heights = () => Array.from({ length: blockCount }, (_, index) => page.heights[index] ?? 0);
+  const allMeasured = () => page.heights.length >= blockCount;
+
+  function reportPlace() {
+    if (allMeasured()) report(placeInLecture(heights(), page.offset, page.viewport));
+  }
 
   function settle() {
     if (!ref.current || page.viewport === 0) return;
     const y = offsetOf(heights(), page.point);
+    // The blocks that are still to be drawn may be needed to scroll that far.
+    if (!allMeasured() && y + page.viewport > offsetOf(heights(), blockCount)) return;
     if (Math.abs(y - page.offset) > 1) ref.current.scrollTo({ y, animated: false });
     page.offset = y;
     page.settled = true;
-    if (page.heights.length >= blockCount) report(placeInLecture(heights(), y, page.viewport));
+    reportPlace();
   }
+
+  const followOtherDevice = useEffectEvent(() => {
+    const later = takeLaterPlace();
+    if (!later) return;
+    Object.assign(page, { point: later.pagePos - 1, settled: false });
+    settle();
+  });
+  useEffect(() => followOtherDevice(), [progress.savedAt]);
 
   const measure =
     (keep: (height: number) => void) =>
@@ -52,7 +68,7 @@ export function useReadingPlace(blockCount: number, { currentPlace, report }: Sa
         page.offset = contentOffset.y;
         if (!page.settled) return;
         page.point = pointAt(heights(), page.offset);
-        report(placeInLecture(heights(), page.offset, page.viewport));
+        reportPlace();
       },
     },
   };

@@ -40,7 +40,9 @@ export function MaterialScreen() {
     return () => clearTimeout(timer);
   }, [id]);
 
-  if (read.data && askedFor === id) return <Opened key={id} material={read.data} />;
+  // A lecture opens from its copy at once, and moves if a later place arrives.
+  const ready = askedFor === id || read.data?.kind === 'lecture';
+  if (read.data && ready) return <Opened key={id} material={read.data} />;
   return (
     <Screen
       title={read.data?.title ?? t('study.material')}

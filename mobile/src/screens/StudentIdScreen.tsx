@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
@@ -6,14 +6,12 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Spinner } from '@/components/Spinner';
 import { IdHolder } from '@/components/studentId/IdHolder';
+import { LiveCode } from '@/components/studentId/loadableLiveCode';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { useFullBrightness } from '@/hooks/useFullBrightness';
 import { useClockTrust } from '@/hooks/useNow';
-import { loadLiveCode } from '@/hooks/useStudentIdErrands';
 import { brightness } from '@/services/brightness';
 import { studentIdRead } from '@/store/reads/studentId';
-
-const LiveCode = lazy(loadLiveCode);
 
 export function StudentIdScreen() {
   const { t } = useTranslation();

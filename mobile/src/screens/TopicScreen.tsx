@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
+import { loadLectureText } from '@/components/study/LectureReader';
 import { MaterialRow } from '@/components/study/MaterialRow';
 import { TopicTestCard } from '@/components/study/TopicTestCard';
 import { useCachedRead } from '@/hooks/useCachedRead';
@@ -13,6 +15,7 @@ export function TopicScreen() {
   const read = useCachedRead(topicRead(useLocalSearchParams<{ id: string }>().id));
   // A topic that has been locked again must not live on as a copy.
   const topic = read.errorCode === 'topic_locked' ? undefined : read.data;
+  useEffect(loadLectureText, []);
   const goal = topic?.test ? 'study.goalTest' : 'study.goalMaterials';
   return (
     <Screen

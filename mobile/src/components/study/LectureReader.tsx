@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScopedTheme, ScopedVariables, useCSSVariable, useUniwind } from 'uniwind';
 import { useSetting } from '@/hooks/useAppState';
+import { loadableAhead } from '../loadableAhead';
 import { RoundButton } from '../RoundButton';
 import { MaterialFrame, type ViewerProps } from './MaterialFrame';
 import { ReaderControls } from './ReaderControls';
 
-const LectureText = lazy(() => import('./LectureText'));
+export const [LectureText, loadLectureText] = loadableAhead(() => import('./LectureText'));
 
 const SEPIA_TOKENS = ['--color-sepia', '--color-sepia-surface', '--color-sepia-line'];
 

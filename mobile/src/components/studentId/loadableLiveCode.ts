@@ -1,0 +1,3 @@
+import { loadableAhead } from '../loadableAhead';
+
+export const [LiveCode, loadLiveCode] = loadableAhead(() => import('./LiveCode'));
