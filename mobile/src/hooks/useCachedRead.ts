@@ -1,7 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'react-redux';
 import { MINUTE, SECOND } from '@portal/contract/time';
 import type { Copy } from '@/storage/copies';
+import type { AppState } from '@/store';
 import { api } from '@/store/api';
 import type { Read } from '@/store/copies';
 import { useAppState } from './useAppState';
@@ -20,38 +22,60 @@ export interface CachedRead<Data> {
   refresh(): Promise<unknown>;
 }
 
-function useLongerThan(delay: number, active: boolean): boolean {
-  const [elapsed, setElapsed] = useState(false);
+/** Whether a refresh has been under way for long. A quick one redraws nothing. */
+function useSlow(read: Read | null): boolean {
+  const store = useStore<AppState>();
+  const path = read?.path;
+  const [slow, setSlow] = useState(false);
+  const selectorOfRead = useEffectEvent(() => api.endpoints.read.select(read ?? skipToken));
   useEffect(() => {
-    if (!active) return undefined;
-    const timer = setTimeout(() => setElapsed(true), delay);
-    return () => {
+    const select = selectorOfRead();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = () => {
+      if (timer === undefined) return;
       clearTimeout(timer);
-      setElapsed(false);
+      timer = undefined;
+      setSlow(false);
     };
-  }, [active, delay]);
-  return active && elapsed;
+    const check = () => {
+      if (select(store.getState()).isLoading) timer ??= setTimeout(() => setSlow(true), SLOW_AFTER);
+      else stop();
+    };
+    check();
+    const unsubscribe = store.subscribe(check);
+    return () => {
+      unsubscribe();
+      stop();
+    };
+  }, [store, path]);
+  return slow;
 }
+
+const ERROR_ONLY = { selectFromResult: ({ error }: { error?: unknown }) => ({ error }) };
 
 /** Shows the phone's copy of a read at once, and keeps it up to date. Null reads nothing. */
 export function useCachedRead<Data>(read: Read<Data> | null): CachedRead<Data> {
   const signedIn = useAppState((state) => state.account.student !== null);
   const wanted = signedIn && read ? read : skipToken;
-  const { error, isFetching } = api.endpoints.read.useQueryState(wanted);
+  const { error } = api.endpoints.read.useQueryState(wanted, ERROR_ONLY);
   const { refetch } = api.endpoints.read.useQuerySubscription(wanted, {
     pollingInterval: error ? RETRY_EVERY : POLL_EVERY,
     skipPollingIfUnfocused: true,
   });
-  const copy = useAppState((state) => read && state.copies[read.path]) as Copy<Data> | null;
-  const reachable = useAppState((state) => state.account.reachable);
-  const slow = useLongerThan(SLOW_AFTER, isFetching);
+  const slow = useSlow(read);
 
   const errorCode = error === undefined || typeof error === 'string' ? error : 'unknown';
   // What the server says is gone must not live on as a copy.
-  const shown = errorCode === 'not_found' ? null : copy;
+  const copyIn = ({ copies }: AppState) =>
+    read && errorCode !== 'not_found' ? (copies[read.path] as Copy<Data> | null) : null;
+  // Selected apart, so that a refresh which only confirms the copy redraws nothing.
+  const data = useAppState((state) => copyIn(state)?.data);
+  const staleSince = useAppState((state) =>
+    errorCode || slow || !state.account.reachable ? copyIn(state)?.updatedAt : undefined,
+  );
   return {
-    data: shown?.data,
-    staleSince: errorCode || slow || !reachable ? shown?.updatedAt : undefined,
+    data,
+    staleSince,
     errorCode,
     refresh: async () => (wanted === skipToken ? undefined : refetch()),
   };
