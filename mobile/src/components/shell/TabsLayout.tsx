@@ -1,5 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { FloatingTabBar } from './FloatingTabBar';
+
+// As on a phone. A browser would otherwise lay out and paint every tab behind the chosen one.
+if (Platform.OS === 'web') enableScreens();
 
 export function TabsLayout() {
   return (
