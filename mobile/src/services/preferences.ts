@@ -8,10 +8,11 @@ import { settingsChanged, settingsSchema, type Settings } from '@/store/settings
 
 const STORAGE_KEY = 'settings';
 
-const deviceLocale = (): Locale => localeSchema.catch('uz').parse(getLocales()[0]?.languageCode);
+// Asked once, since a selector runs on every change in the store.
+const deviceLocale = localeSchema.catch('uz').parse(getLocales()[0]?.languageCode);
 
 /** The student's choice on this phone, else the phone's language if we have it, else Uzbek. */
-export const selectLocale = ({ settings }: AppState): Locale => settings.locale ?? deviceLocale();
+export const selectLocale = ({ settings }: AppState): Locale => settings.locale ?? deviceLocale;
 
 function apply() {
   const state = store.getState();

@@ -23,13 +23,13 @@ type RangePickerProps = Readonly<{
 
 function RangeDay({
   day,
+  today,
   range,
   absenceDays,
   onChange,
-}: RangePickerProps & Readonly<{ day: Day }>) {
+}: RangePickerProps & Readonly<{ day: Day; today: Day }>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const isEnd = day === range?.from || day === range?.to;
   const chosen = range !== undefined && range.from <= day && day <= range.to;
   const missed = absenceDays.includes(day);
@@ -96,7 +96,7 @@ export function RangePicker(props: RangePickerProps) {
         <View key={week[0]} className="flex-row">
           {week.map((day) =>
             firstOfMonth(day) === month ? (
-              <RangeDay key={day} day={day} {...props} />
+              <RangeDay key={day} day={day} today={today} {...props} />
             ) : (
               <View key={day} className="flex-1 border border-transparent" />
             ),
