@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CachedRead } from '@/hooks/useCachedRead';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { useScrolling } from '@/hooks/useScrolling';
 import { ReadStatus } from './ReadStatus';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
@@ -32,6 +33,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     <ScreenFrame {...frame}>
       <FlashList
         {...useScrolling(frame.tab, read)}
+        {...useDrawAhead(Boolean(items?.length))}
         tabIndex={0}
         data={items}
         keyExtractor={keyOf}

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
+import { TopFirst } from '@/components/TopFirst';
 import { useAttendance } from '@/hooks/useAttendance';
 import { useFormat } from '@/hooks/useFormat';
 import { useUnsentExcuses } from '@/hooks/useUnsentExcuses';
@@ -85,9 +86,13 @@ export function AttendanceScreen() {
       )}
       {attendance && attendance.subjects.length > 0 && <SemesterSummary attendance={attendance} />}
       <ExcusesLink attendance={attendance} />
-      {attendance?.subjects.map((subject) => (
-        <SubjectCard key={subject.subjectId} subject={subject} semester={attendance.semester} />
-      ))}
+      {attendance && (
+        <TopFirst count={3}>
+          {attendance.subjects.map((subject) => (
+            <SubjectCard key={subject.subjectId} subject={subject} semester={attendance.semester} />
+          ))}
+        </TopFirst>
+      )}
       {attendance && attendance.subjects.length > 0 && (
         <AppText size="small" tone="muted" className="px-1 pt-1">
           {t('attendance.howCounted')}

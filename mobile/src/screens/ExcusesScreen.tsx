@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ExcuseCard, UnsentExcuseCard } from '@/components/attendance/ExcuseCard';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { TopFirst } from '@/components/TopFirst';
 import { useAttendance } from '@/hooks/useAttendance';
 import { useUnsentExcuses } from '@/hooks/useUnsentExcuses';
 
@@ -16,9 +17,13 @@ export function ExcusesScreen() {
       {unsent.map((excuse) => (
         <UnsentExcuseCard key={excuse.item.id} excuse={excuse} attendance={attendance} />
       ))}
-      {attendance?.excuses.map((excuse) => (
-        <ExcuseCard key={excuse.id} excuse={excuse} attendance={attendance} />
-      ))}
+      {attendance && (
+        <TopFirst count={4}>
+          {attendance.excuses.map((excuse) => (
+            <ExcuseCard key={excuse.id} excuse={excuse} attendance={attendance} />
+          ))}
+        </TopFirst>
+      )}
       {attendance?.excuses.length === 0 && unsent.length === 0 && (
         <EmptyState
           icon="document-attach-outline"

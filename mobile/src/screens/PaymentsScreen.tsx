@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { isPayable } from '@portal/contract/payments';
+import { isPayable, type Invoice } from '@portal/contract/payments';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { InvoiceRow } from '@/components/payments/InvoiceRow';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
+import { TopFirst } from '@/components/TopFirst';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { useMoney } from '@/hooks/useMoney';
 import { invoicesRead } from '@/store/reads/payments';
+
+const rowOf = (invoice: Invoice) => <InvoiceRow key={invoice.id} invoice={invoice} />;
 
 export function PaymentsScreen() {
   const { t } = useTranslation();
@@ -19,6 +22,7 @@ export function PaymentsScreen() {
   const paid = invoices
     .filter(({ state }) => state === 'paid')
     .sort((a, b) => Date.parse(b.paidAt ?? '') - Date.parse(a.paidAt ?? ''));
+  const receiptsTitle = <SectionTitle key="receipts">{t('payments.receipts')}</SectionTitle>;
 
   return (
     <Screen testID="payments-screen" title={t('navigation.payments')} read={read}>
@@ -39,13 +43,9 @@ export function PaymentsScreen() {
           hint={t('payments.nothingDueHint')}
         />
       )}
-      {due.map((invoice) => (
-        <InvoiceRow key={invoice.id} invoice={invoice} />
-      ))}
-      {paid.length > 0 && <SectionTitle>{t('payments.receipts')}</SectionTitle>}
-      {paid.map((invoice) => (
-        <InvoiceRow key={invoice.id} invoice={invoice} />
-      ))}
+      <TopFirst count={6}>
+        {[...due.map(rowOf), ...(paid.length > 0 ? [receiptsTitle] : []), ...paid.map(rowOf)]}
+      </TopFirst>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { StatusBadge } from '@/components/StatusBadge';
+import { TopFirst } from '@/components/TopFirst';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { subjectRead } from '@/store/reads/study';
 
@@ -86,9 +87,11 @@ export function SubjectScreen() {
             </View>
           </Card>
           <SectionTitle>{t('study.path')}</SectionTitle>
-          {subject.topics.map((topic) => (
-            <TopicRow key={topic.id} {...topic} />
-          ))}
+          <TopFirst count={7}>
+            {subject.topics.map((topic) => (
+              <TopicRow key={topic.id} {...topic} />
+            ))}
+          </TopFirst>
         </>
       )}
     </Screen>

@@ -13,6 +13,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { ReadStatus } from '@/components/ReadStatus';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useConversation } from '@/hooks/useConversation';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { useScrolling } from '@/hooks/useScrolling';
 import type { OutboxItem } from '@/store/outbox';
 
@@ -24,6 +25,7 @@ function Thread({ id }: Readonly<{ id: string }>) {
   const { read, messages, unsent, errorCode, loadEarlier } = useConversation(id);
   const scrolling = useScrolling(false, undefined);
   const rows = [...messages, ...unsent];
+  const drawAhead = useDrawAhead(rows.length > 0);
   return (
     <ScreenFrame
       testID="thread-screen"
@@ -44,6 +46,7 @@ function Thread({ id }: Readonly<{ id: string }>) {
       {rows.length > 0 && (
         <FlashList
           {...scrolling}
+          {...drawAhead}
           ref={list}
           tabIndex={0}
           data={rows}

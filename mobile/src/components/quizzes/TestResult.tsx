@@ -9,6 +9,7 @@ import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { SectionTitle } from '../SectionTitle';
+import { TopFirst } from '../TopFirst';
 import { StatusBadge } from '../StatusBadge';
 
 function ReviewedQuestion(props: Readonly<{ question: Question; choice: readonly string[] }>) {
@@ -77,13 +78,15 @@ export function TestResult({ test, children }: Readonly<{ test: Test; children?:
       )}
       {children}
       {test.questions.length > 0 && <SectionTitle>{t('quizzes.review')}</SectionTitle>}
-      {test.questions.map((question) => (
-        <ReviewedQuestion
-          key={question.id}
-          question={question}
-          choice={answers.get(question.id)?.choice ?? []}
-        />
-      ))}
+      <TopFirst count={3}>
+        {test.questions.map((question) => (
+          <ReviewedQuestion
+            key={question.id}
+            question={question}
+            choice={answers.get(question.id)?.choice ?? []}
+          />
+        ))}
+      </TopFirst>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { weekOf, weeksBetween } from '@/utils/timetable/weeks';
 import { Button } from '../../Button';
 import { ReadStatus } from '../../ReadStatus';
 import { RoundButton } from '../../RoundButton';
+import { TopFirst } from '../../TopFirst';
 import { DayCard } from './DayCard';
 import { DayCell } from './DayCell';
 import { SheetBody } from './SheetBody';
@@ -99,9 +100,11 @@ export function WeekView({ read, schedule, agenda, day, onPickDate }: WeekViewPr
       </View>
       <SheetBody key={day}>
         <SwipeArea onSwipe={step}>
-          {listed.map((each) => (
-            <DayCard key={each} schedule={schedule} agenda={agenda} day={each} />
-          ))}
+          <TopFirst count={2}>
+            {listed.map((each) => (
+              <DayCard key={each} schedule={schedule} agenda={agenda} day={each} />
+            ))}
+          </TopFirst>
         </SwipeArea>
       </SheetBody>
     </>
