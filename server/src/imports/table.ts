@@ -26,8 +26,11 @@ export interface Table {
   problems: ImportProblem[];
 }
 
+/** Text pasted from a web page can leave a cell with only a zero-width space. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+
 const isBlank = (cell: Cell | undefined): cell is null | undefined | '' =>
-  cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
+  cell === null || cell === undefined || (typeof cell === 'string' && !VISIBLE.test(cell));
 
 const DASHES = /^\s*[-‐-―−]+\s*$/;
 

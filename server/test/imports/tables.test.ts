@@ -104,6 +104,7 @@ describe('a file that cannot be read for certain is refused with its cause', () 
     [withDate('30.02.2027'), 'date', /not a day of the calendar/],
     [withDate(''), 'date', /empty/],
     [withStart('25:00'), 'start', /not a time/],
+    [`${HEADER}\n2027-02-09,8:30,9:50,\u200B,1`, 'subject', /is empty/],
     [`${HEADER}\n2027-02-09,8:30,9:50,${'x'.repeat(501)},1`, 'subject', /over 500 characters/],
     [`${HEADER}\n2027-02-09,8:30,9:50,Fizika,"3,15221E+11"`, 'room', /lost its digits/],
     [`${HEADER}\n2027-02-09,8:30,9:50,Fizika, kimyo,408`, undefined, /more cells than the header/],
