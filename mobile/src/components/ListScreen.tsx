@@ -5,6 +5,7 @@ import type { CachedRead } from '@/hooks/useCachedRead';
 import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { useScrolling } from '@/hooks/useScrolling';
 import { ReadStatus } from './ReadStatus';
+import { RestsWhenCovered } from './RestsWhenCovered';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 
 // The list would otherwise hold its place when a banner or a new row appears above it.
@@ -31,25 +32,27 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const { read, items, keyOf, renderItem, empty, above, below, onEndReached, ...frame } = props;
   return (
     <ScreenFrame {...frame}>
-      <FlashList
-        {...useScrolling(frame.tab, read)}
-        {...useDrawAhead(Boolean(items?.length))}
-        tabIndex={0}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => renderItem(item)}
-        onEndReached={onEndReached}
-        maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN}
-        ItemSeparatorComponent={Gap}
-        ListEmptyComponent={items && empty}
-        ListFooterComponent={below}
-        ListHeaderComponent={
-          <View className="gap-2.5 pb-2.5">
-            <ReadStatus read={read} />
-            {above}
-          </View>
-        }
-      />
+      <RestsWhenCovered>
+        <FlashList
+          {...useScrolling(frame.tab, read)}
+          {...useDrawAhead(Boolean(items?.length))}
+          tabIndex={0}
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => renderItem(item)}
+          onEndReached={onEndReached}
+          maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN}
+          ItemSeparatorComponent={Gap}
+          ListEmptyComponent={items && empty}
+          ListFooterComponent={below}
+          ListHeaderComponent={
+            <View className="gap-2.5 pb-2.5">
+              <ReadStatus read={read} />
+              {above}
+            </View>
+          }
+        />
+      </RestsWhenCovered>
     </ScreenFrame>
   );
 }

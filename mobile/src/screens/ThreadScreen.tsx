@@ -11,6 +11,7 @@ import { UnsentMessage } from '@/components/chat/UnsentMessage';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ReadStatus } from '@/components/ReadStatus';
+import { RestsWhenCovered } from '@/components/RestsWhenCovered';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useConversation } from '@/hooks/useConversation';
 import { useDrawAhead } from '@/hooks/useDrawAhead';
@@ -44,25 +45,29 @@ function Thread({ id }: Readonly<{ id: string }>) {
         )}
       </View>
       {rows.length > 0 && (
-        <FlashList
-          {...scrolling}
-          {...drawAhead}
-          ref={list}
-          tabIndex={0}
-          data={rows}
-          keyExtractor={(row) => ('seq' in row && row.fromStudent && row.clientId) || row.id}
-          maintainVisibleContentPosition={FOLLOW_THE_END}
-          renderItem={({ item, index }) =>
-            'seq' in item ? (
-              <SentMessage message={item} previous={messages[index - 1]} />
-            ) : (
-              <UnsentMessage item={item} />
-            )
-          }
-          ListHeaderComponent={
-            loadEarlier && <Button variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
-          }
-        />
+        <RestsWhenCovered>
+          <FlashList
+            {...scrolling}
+            {...drawAhead}
+            ref={list}
+            tabIndex={0}
+            data={rows}
+            keyExtractor={(row) => ('seq' in row && row.fromStudent && row.clientId) || row.id}
+            maintainVisibleContentPosition={FOLLOW_THE_END}
+            renderItem={({ item, index }) =>
+              'seq' in item ? (
+                <SentMessage message={item} previous={messages[index - 1]} />
+              ) : (
+                <UnsentMessage item={item} />
+              )
+            }
+            ListHeaderComponent={
+              loadEarlier && (
+                <Button variant="text" label={t('chat.earlier')} onPress={loadEarlier} />
+              )
+            }
+          />
+        </RestsWhenCovered>
       )}
     </ScreenFrame>
   );
