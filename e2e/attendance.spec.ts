@@ -62,6 +62,19 @@ test('an absence is explained offline, sent once, accepted, and leaves the total
   await expect(page.getByTestId('excuse-card')).toContainText(/Accepted.*Get well/);
 });
 
+test('an absence is explained from its lesson in the timetable', async ({ page, uni }) => {
+  const student = await studentWith(uni, daily(1));
+  await ok(student.importMarks(daily(1)));
+  const lessonId = student.lessons[0].id;
+  await signIn(page, uni, student, `/?lesson=${lessonId}`);
+  await page.getByTestId('explain-lesson').click();
+  await page.getByTestId('category-illness').click();
+  await page.getByTestId('excuse-text').fill('Isitma');
+  await page.getByTestId('send-excuse-button').click();
+  await expect(page.getByTestId('today-screen')).toBeVisible();
+  await expect.poll(() => excusesOf(uni, student)).toMatchObject([{ lessonId, text: 'Isitma' }]);
+});
+
 test('days are picked on a calendar, and a rejection shows its comment', async ({ page, uni }) => {
   const student = await studentWith(uni, daily(4));
   await ok(student.importMarks(daily(4)));

@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListScreen } from '@/components/ListScreen';
 import { useAttendance } from '@/hooks/useAttendance';
-import { useUnsentExcuses } from '@/hooks/useUnsentExcuses';
 import { ROW_FILTERS, rowsOf, subjectWithId, type RowFilter } from '@/utils/attendance/rows';
 import { dotted } from '@/utils/dotted';
 
@@ -17,7 +16,6 @@ export function SubjectAttendanceScreen() {
   const { t } = useTranslation();
   const { id, semester } = useLocalSearchParams<{ id: string; semester?: string }>();
   const { read } = useAttendance(semester);
-  const unsent = useUnsentExcuses();
   const [filter, setFilter] = useState<RowFilter>('all');
   const attendance = read.data;
   const subject = attendance && subjectWithId(attendance, id);
@@ -67,9 +65,7 @@ export function SubjectAttendanceScreen() {
       }
       items={rows?.filter(ROW_FILTERS[filter])}
       keyOf={(row) => row.lessonId}
-      renderItem={(row) => (
-        <MarkCard row={row} semester={attendance?.semester ?? 0} unsent={unsent} />
-      )}
+      renderItem={(row) => <MarkCard row={row} semester={attendance?.semester ?? 0} />}
       empty={
         <EmptyState
           icon="calendar-outline"

@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { useUnsentExcuseFor } from '@/hooks/useUnsentExcuses';
 import type { UnsentExcuse } from '@/services/excuses';
-import { coveringOf, type LessonRow } from '@/utils/attendance/rows';
+import { type LessonRow } from '@/utils/attendance/rows';
 import { reasonText, statusOf, statusOfRow } from '@/utils/attendance/wording';
 import { dotted } from '@/utils/dotted';
 import { AppText } from '../AppText';
@@ -13,11 +14,7 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { BadgedTitle } from './BadgedTitle';
 
-type MarkCardProps = Readonly<{
-  row: LessonRow;
-  semester: number;
-  unsent: readonly UnsentExcuse[];
-}>;
+type MarkCardProps = Readonly<{ row: LessonRow; semester: number }>;
 
 /** The reason that the student has given and nobody has decided on, else the one on record. */
 function reasonOf(t: TFunction, row: LessonRow, unsent: UnsentExcuse | undefined) {
@@ -38,11 +35,11 @@ function reasonOf(t: TFunction, row: LessonRow, unsent: UnsentExcuse | undefined
 }
 
 /** One past lesson of a subject: its mark, its reason, and the way to give one. */
-export function MarkCard({ row, semester, unsent }: MarkCardProps) {
+export function MarkCard({ row, semester }: MarkCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const day = format.dayOf(row.start);
-  const queued = row.state === 'unexcused' ? coveringOf(unsent, row, day) : undefined;
+  const queued = useUnsentExcuseFor(row);
   const { text, hasFiles, rejection } = reasonOf(t, row, queued);
   const detail = dotted([
     format.time(row.start),

@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCopy } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { closeSheet } from '@/hooks/useTimetableSheet';
+import { useUnsentExcuseFor } from '@/hooks/useUnsentExcuses';
+import { attendanceRead } from '@/store/reads/attendance';
+import { rowOfLesson, type LessonRow } from '@/utils/attendance/rows';
 import { dotted } from '@/utils/dotted';
 import type { Agenda } from '@/utils/timetable/agenda';
 import type { Schedule, TimedLesson } from '@/utils/timetable/schedule';
@@ -34,10 +38,26 @@ function leaveFor(route: string) {
   router.push(route);
 }
 
+function GiveReason({ row }: Readonly<{ row: LessonRow }>) {
+  const { t } = useTranslation();
+  if (useUnsentExcuseFor(row)) return null;
+  return (
+    <Button
+      variant="onBrand"
+      testID="explain-lesson"
+      icon="create-outline"
+      label={t('attendance.giveReason')}
+      onPress={() => leaveFor(`/excuse?lesson=${row.lessonId}`)}
+    />
+  );
+}
+
 export function LessonDetails({ schedule, agenda, lesson, onBack }: LessonDetailsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { subjectId, subgroup, examId, teacherName, previous } = lesson;
+  const attendance = useCopy(attendanceRead);
+  const mark = attendance && rowOfLesson(attendance, lesson.id);
   const after = Math.max(lesson.startsAt, agenda.at);
   const later = schedule.lessons
     .filter((each) => each.subjectId === subjectId && each.startsAt > after)
@@ -79,17 +99,20 @@ export function LessonDetails({ schedule, agenda, lesson, onBack }: LessonDetail
           <Place lesson={lesson} />
         </Fact>
         <View>
-          <Fact icon="person" tone="on-brand">
-            <Changed
-              before={previous?.teacherName}
-              after={teacherName || t('timetable.noTeacher')}
-            />
-          </Fact>
+          {!examId && (
+            <Fact icon="person" tone="on-brand">
+              <Changed
+                before={previous?.teacherName}
+                after={teacherName || t('timetable.noTeacher')}
+              />
+            </Fact>
+          )}
           <LessonBadges lesson={lesson} onBrand>
             <LessonAttendance lesson={lesson} onBrand />
           </LessonBadges>
         </View>
       </View>
+      {mark?.state === 'unexcused' && <GiveReason row={mark} />}
       <Button
         variant="onBrand"
         testID="open-subject"
