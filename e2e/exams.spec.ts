@@ -49,7 +49,9 @@ const CHECK_TIME = { timeout: 90_000 };
 test('acceptance 08: three checks with a covered camera lock the exam', async ({ page, uni }) => {
   const { student, id, report } = await candidate(uni);
   await installCamera(page, {});
-  await signIn(page, uni, student, '/exams');
+  await signIn(page, uni, student);
+  await expect(page.getByTestId('timeline')).toContainText('Exam · Online');
+  await page.goto(`${uni.url}/app/exams`);
   await expect(page.getByText('Open now')).toBeVisible();
   await expectAccessible(page);
   await page.getByTestId(`exam-row-${id}`).click();

@@ -106,6 +106,11 @@ test('a break gives its length and the change of building', async () => {
   expectIn('break-card', 'Break · 40 min.*Another building: 135, Block B30 min left');
 });
 
+test('a long break counts down in hours', async () => {
+  await showToday('2027-02-09 13:50', [lessonAt('2027-02-09 10:00'), lessonAt('2027-02-09 18:00')]);
+  expectIn('time-left', '^4 h 10 min left$');
+});
+
 test('a holiday is named in the student’s language', async () => {
   await i18n.changeLanguage('uz');
   const holidays = [{ date: '2027-03-22', name: { uz: 'Navroʻz', ru: 'Навруз', en: 'Navruz' } }];
