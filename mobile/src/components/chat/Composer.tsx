@@ -81,7 +81,7 @@ export function Composer({ threadId, onSend }: ComposerProps) {
           multiline
           value={text}
           onChangeText={(typed) => change((old) => ({ ...old, text: typed }))}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-button border border-muted bg-surface px-3 py-2.5 font-regular text-[16px] text-text"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-button border border-muted bg-surface px-3 py-2.5 font-regular text-[16px] text-text web:[field-sizing:content] web:[resize:none]"
         />
         <RoundButton
           testID="send-message"

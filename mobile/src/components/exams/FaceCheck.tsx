@@ -47,18 +47,25 @@ function Steps({ judge, note, demo, preview, takeFrame }: StepsProps) {
   const format = useFormat();
   const { stage, start, busy, errorCode } = useFaceCheck(judge);
   const posing = stage.name === 'posing' ? stage : undefined;
+  const verdict = stage.name === 'ready' && !busy && stage.verdict;
   const resting = stage.name === 'judging' ? 'judging' : 'ready';
   return (
     <>
       <Card testID="face-check">
-        <View aria-live="assertive" className="min-h-14 flex-row items-center justify-center gap-2">
-          {posing && <Icon name={POSE_ICONS[posing.pose]} size={28} tone="accent" />}
-          <AppText size="heading" testID="face-prompt" className="shrink text-center">
-            {t(posing ? `exams.face.pose.${posing.pose}` : `exams.face.${resting}`)}
-          </AppText>
-        </View>
+        {verdict ? (
+          <Verdict {...verdict} />
+        ) : (
+          <View
+            aria-live="assertive"
+            className="min-h-14 flex-row items-center justify-center gap-2"
+          >
+            {posing && <Icon name={POSE_ICONS[posing.pose]} size={28} tone="accent" />}
+            <AppText size="heading" testID="face-prompt" className="shrink text-center">
+              {t(posing ? `exams.face.pose.${posing.pose}` : `exams.face.${resting}`)}
+            </AppText>
+          </View>
+        )}
         {preview}
-        {stage.name === 'ready' && stage.verdict && !busy && <Verdict {...stage.verdict} />}
         {stage.name === 'judging' && stage.delayCode && (
           <Banner
             tone="warning"

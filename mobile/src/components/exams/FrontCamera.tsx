@@ -1,7 +1,7 @@
 import { CameraView, type CameraCapturedPicture } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FRAME_SIDE } from '@portal/contract/faces';
 import { shrinkPhoto } from '@/services/photoPicker';
 import type { TakeFrame } from '@/types/exams';
@@ -14,6 +14,8 @@ import { ErrorBanner } from '../ErrorBanner';
 const SHOT = { shutterSound: false, quality: 0.8, imageType: 'jpg' } as const;
 const SHOT_TRIES = 10;
 const BETWEEN_TRIES_MS = 300;
+/** Of the window's height, so that on a small phone the button under the preview stays in view. */
+const PREVIEW_SHARE = 0.3;
 
 type FrontCameraProps = Readonly<{
   /** Lays out the preview, once the camera is allowed. `takeFrame` is absent until it runs. */
@@ -23,6 +25,7 @@ type FrontCameraProps = Readonly<{
 export default function FrontCamera({ children }: FrontCameraProps) {
   const { t } = useTranslation();
   const camera = useRef<CameraView>(null);
+  const height = useWindowDimensions().height * PREVIEW_SHARE;
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
 
   // A browser calls its camera ready before the first picture has arrived.
@@ -44,7 +47,8 @@ export default function FrontCamera({ children }: FrontCameraProps) {
     <View
       role="img"
       aria-label={t('exams.face.preview')}
-      className="h-64 w-52 self-center overflow-hidden rounded-card bg-line"
+      className="self-center overflow-hidden rounded-card bg-line"
+      style={{ height, aspectRatio: 4 / 5 }}
     >
       <CameraView
         ref={camera}

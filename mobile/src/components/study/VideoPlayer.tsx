@@ -4,6 +4,8 @@ import { usePlaybackWatch } from '@/hooks/usePlaybackWatch';
 import type { PlayerProps } from '@/types/study';
 
 const WIDESCREEN = { width: '100%', aspectRatio: 16 / 9 } as const;
+// A phone's default, but not a browser's.
+const FULLSCREEN = { enable: true };
 
 export default function VideoPlayer(props: PlayerProps) {
   const player = useVideoPlayer(props.source);
@@ -17,5 +19,13 @@ export default function VideoPlayer(props: PlayerProps) {
       playing: player.playing,
     }),
   });
-  return <VideoView player={player} nativeControls playsInline style={WIDESCREEN} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      playsInline
+      fullscreenOptions={FULLSCREEN}
+      style={WIDESCREEN}
+    />
+  );
 }
