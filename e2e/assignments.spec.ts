@@ -1,6 +1,14 @@
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { DEMO_STUDENT, expect, expectAccessible, ok, signIn, test } from './support/fixtures';
+import {
+  cutOffApi,
+  DEMO_STUDENT,
+  expect,
+  expectAccessible,
+  ok,
+  signIn,
+  test,
+} from './support/fixtures';
 import { unreliableLink } from './support/link';
 import { installCamera, photograph, readPdf } from './support/pages';
 
@@ -133,6 +141,20 @@ test('a draft with a photo outlives a restart and an ended session', async ({ pa
   const [{ files }] = await stored();
   expect(files[0].sizeBytes * 20).toBeLessThan(20 * MEGABYTE);
   expect(files[0].sizeBytes).toBeGreaterThan(MEGABYTE / 2);
+});
+
+test('work that was never opened is read and drafted without a signal', async ({ page, uni }) => {
+  const { student } = await setWork(uni, { brief: 'Solve all five.' });
+  await signIn(page, uni, student);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Solve all five.'));
+  await cutOffApi(page);
+  await page.getByTestId('tab-assignments').click();
+  await page.getByTestId('assignment-row').click();
+  await expect(page.getByText('Solve all five.')).toBeVisible();
+  await page.getByRole('button', { name: 'Submit', exact: true }).click();
+  await page.getByTestId('answer-input').fill('x = 4');
+  await page.getByTestId('submission-screen').getByTestId('back-button').click();
+  await expect(page.getByTestId('open-editor')).toHaveText('Continue your draft');
 });
 
 test('work that arrives too late is kept, and can be edited after an extension', async ({

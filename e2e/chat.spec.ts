@@ -111,6 +111,10 @@ test('a long thread opens at its end, follows new messages and reaches its start
   await expect(page.getByText('note 55.')).toBeInViewport();
   await reply('newest');
   await expect(page.getByText('newest')).toBeInViewport();
+  // A reply that was read here is no news in the feed.
+  await expect
+    .poll(async () => (await ok(student.get('/notifications'))).notifications[0])
+    .toMatchObject({ body: 'newest', read: true });
 
   async function scrollUpTo(target) {
     await page.mouse.move(200, 400);

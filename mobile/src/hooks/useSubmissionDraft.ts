@@ -5,7 +5,7 @@ import { fileShelf } from '@/services/fileShelf';
 import { discard } from '@/services/outbox';
 import { keepPage, turnPage } from '@/services/pagePhotos';
 import { queueSubmission, roomIn, SUBMISSION_KIND } from '@/services/submissions';
-import { submissionDraftSchema } from '@/storage/submissionDraft';
+import { submissionDraftName, submissionDraftSchema } from '@/storage/submissionDraft';
 import type { OutboxItem } from '@/store/outbox';
 import type { PagePhoto, SubmissionDraft } from '@/types/assignments';
 import type { LocalFile } from '@/types/device';
@@ -30,7 +30,7 @@ export function useSubmissionDraft(assignmentId: string, refusedId?: string) {
   const { t } = useTranslation();
   const studentId = useStudent().id;
   const { draft, change, clear } = useDraft(
-    `submission/${assignmentId}`,
+    submissionDraftName(assignmentId),
     submissionDraftSchema,
     EMPTY,
   );

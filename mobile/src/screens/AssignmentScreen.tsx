@@ -13,9 +13,11 @@ import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useNow } from '@/hooks/useNow';
 import { useOutbox } from '@/hooks/useOutbox';
 import { SUBMISSION_KIND, submissionLane } from '@/services/submissions';
+import { submissionDraftName } from '@/storage/submissionDraft';
 import { assignmentRead } from '@/store/reads/assignments';
 
 export function AssignmentScreen() {
@@ -31,6 +33,8 @@ export function AssignmentScreen() {
       item.lane === submissionLane(id) && !history.some((sent) => sent.clientId === item.id),
   );
   const accepting = assignment !== undefined && acceptsWork(assignment, now);
+  const hasDraft = useHasDraft(submissionDraftName(id));
+  const nextStep = hasDraft ? 'continueDraft' : history.length > 0 ? 'submitAgain' : 'submit';
 
   return (
     <Screen
@@ -43,8 +47,8 @@ export function AssignmentScreen() {
         unsent.length === 0 && (
           <Button
             testID="open-editor"
-            variant={history.length > 0 ? 'secondary' : 'primary'}
-            label={t(history.length > 0 ? 'assignments.submitAgain' : 'assignments.submit')}
+            variant={nextStep === 'submitAgain' ? 'secondary' : 'primary'}
+            label={t(`assignments.${nextStep}`)}
             onPress={() => router.push(`/submit/${id}`)}
           />
         )

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { localFileSchema } from './localFile';
 
+export const submissionDraftName = (assignmentId: string) => `submission/${assignmentId}`;
+
 export const submissionDraftSchema = z.object({
   text: z.string(),
   files: z.array(localFileSchema),
