@@ -12,6 +12,7 @@ import { Tally } from '../platform/tally';
 import { sessions } from './tables';
 
 const MAX_CACHED_TOKENS = 300_000;
+const FORGET_EVERY = 5 * MINUTE;
 
 interface Access {
   sessionId: string;
@@ -26,7 +27,16 @@ export function studentGuard(portal: Portal): onRequestHookHandler {
   });
   const writes = new Tally(portal.clock, MINUTE);
   const known = new KeyedCache<Access>({ max: MAX_CACHED_TOKENS });
-  portal.signals.on(SESSIONS_ENDED, (ids) => known.dropDependents(ids, (it) => [it.studentId]));
+  portal.signals.on(SESSIONS_ENDED, (studentIds) => {
+    if (studentIds === 'all') return known.drop('all');
+    const ended = new Set(studentIds);
+    known.dropWhere(({ studentId }) => ended.has(studentId));
+  });
+  // Each renewal leaves a token behind, and every sign-out would have to look through them all.
+  portal.jobs.every(FORGET_EVERY, 'forget expired tokens', async () => {
+    const now = portal.clock.now();
+    known.dropWhere(({ expiresAt }) => expiresAt <= now);
+  });
   const sessionByDigest = portal.db
     .select({ id: sessions.id, studentId: sessions.studentId, until: sessions.accessExpiresAt })
     .from(sessions)

@@ -50,13 +50,10 @@ export class KeyedCache<Value extends object> {
     }
   }
 
-  /** Drops the entries that depend on a changed key, and every load under way. */
-  dropDependents(keys: Changed, dependenciesOf: (value: Value) => readonly string[]): void {
-    if (keys === 'all') return this.drop(keys);
-    const changed = new Set(keys);
-    const stale = [...this.values.entries()].filter(([, value]) =>
-      dependenciesOf(value).some((key) => changed.has(key)),
-    );
-    this.drop([...stale.map(([key]) => key), ...this.loads.keys()]);
+  /** Drops the entries that match, and every load under way, since it may. */
+  dropWhere(isStale: (value: Value) => boolean): void {
+    const stale = [...this.loads.keys()];
+    this.values.forEach((value, key) => isStale(value) && stale.push(key));
+    this.drop(stale);
   }
 }
