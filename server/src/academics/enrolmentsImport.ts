@@ -1,5 +1,13 @@
 import { eq } from 'drizzle-orm';
-import { COLUMN, compareRecords, defineImporter, distinctRows, optional, refuseOn, type RowOf } from '../imports';
+import {
+  COLUMN,
+  compareRecords,
+  defineImporter,
+  distinctRows,
+  optional,
+  refuseOn,
+  type RowOf,
+} from '../imports';
 import { newId } from '../platform/database/columns';
 import { isAnyOf, writeRows } from '../platform/database/queries';
 import type { Tx } from '../platform/database/types';
