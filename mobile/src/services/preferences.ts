@@ -1,15 +1,15 @@
-import { getLocales } from 'expo-localization';
 import { Uniwind } from 'uniwind';
 import { localeSchema, type Locale } from '@portal/contract/common';
 import { i18n } from '@/locales';
 import { deviceStorage } from '@/storage/storage';
 import { store, type AppState } from '@/store';
 import { settingsChanged, settingsSchema, type Settings } from '@/store/settings';
+import { deviceLanguage } from './deviceLanguage';
 
 const STORAGE_KEY = 'settings';
 
 // Asked once, since a selector runs on every change in the store.
-const deviceLocale = localeSchema.catch('uz').parse(getLocales()[0]?.languageCode);
+const deviceLocale = localeSchema.catch('uz').parse(deviceLanguage());
 
 /** The student's choice on this phone, else the phone's language if we have it, else Uzbek. */
 export const selectLocale = ({ settings }: AppState): Locale => settings.locale ?? deviceLocale;
