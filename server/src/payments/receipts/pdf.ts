@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import type { Receipt } from './content';
 
@@ -10,12 +11,11 @@ const LINE_GAP = 9;
 const COLOR = { text: '#24161A', muted: '#6B585D', brand: '#912338', line: '#E8DDE0' };
 
 // The fonts built into PDF have neither Cyrillic nor the Uzbek ʻ.
-const onest = (weight: string) =>
-  readFileSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/onest/${weight}/Onest_${weight}.ttf`,
-    ),
-  );
+function onest(weight: string) {
+  const file = `@expo-google-fonts/onest/${weight}/Onest_${weight}.ttf`;
+  // Parsing is most of a receipt's cost. PDFKit takes a parsed font, though its types say bytes.
+  return parseFont(readFileSync(createRequire(import.meta.url).resolve(file))) as unknown as Buffer;
+}
 const REGULAR = onest('400Regular');
 const BOLD = onest('700Bold');
 
