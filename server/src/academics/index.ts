@@ -10,7 +10,7 @@ import { subjectsImport } from './subjectsImport';
 export { attends, isInForce, type Enrolment } from './attends';
 export { announceGroups, GROUPS_CHANGED, semestersChanged, subjectsMerging } from './changes';
 export { enrolmentsAroundGroups, enrolmentsOfStudents } from './enrolments';
-export { ensureGroups, ensureListedGroups, findGroups, groupNamesIn, subgroupName } from './groups';
+export { ensureListedGroups, findGroups, groupNamesIn, subgroupName } from './groups';
 export { memberships, type Membership } from './membership';
 export { moveSubject } from './merge';
 export { ownSubjects } from './ownSubjects';

@@ -53,9 +53,7 @@ export function studentGuard(portal: Portal): onRequestHookHandler {
   function admit(request: FastifyRequest, { studentId, sessionId }: Access) {
     request.studentId = studentId;
     request.sessionId = sessionId;
-    if (request.method === 'GET') return;
-    writes.check(studentId, PORTAL_WRITES_PER_MINUTE);
-    writes.add(studentId);
+    if (request.method !== 'GET') writes.spend(studentId, PORTAL_WRITES_PER_MINUTE);
   }
 
   return (request, _reply, done) => {

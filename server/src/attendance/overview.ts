@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 import type { Attendance, Excuse } from '@portal/contract/attendance';
-import { dayOf } from '@portal/contract/time';
 import { attends, memberships, type Subject } from '../academics';
 import { isAnyOf } from '../platform/database/queries';
 import { found } from '../platform/errors';
@@ -81,7 +80,7 @@ function currentSemester(loaded: Loaded, now: number): number {
 function excusesOfSemester({ clock }: Portal, ledger: Ledger, isCurrent: boolean): Excuse[] {
   const [first, last] = [ledger.lessons[0], ledger.lessons.at(-1)];
   if (!first || !last) return isCurrent ? [...ledger.excuses] : [];
-  const [from, to] = [first, last].map(({ startsAt }) => dayOf(startsAt, clock.utcOffset));
+  const [from, to] = [first, last].map(({ start }) => clock.dayAt(start));
   return ledger.excuses.filter(
     (excuse) =>
       (excuse.to >= (from as string) && excuse.from <= (to as string)) ||
@@ -108,7 +107,7 @@ export async function attendanceOf(
   return {
     semester,
     semesters: [...semesters].sort((a, b) => a - b),
-    markedUpTo: latestMarked ? dayOf(latestMarked.startsAt, portal.clock.utcOffset) : null,
+    markedUpTo: latestMarked ? portal.clock.dayAt(latestMarked.start) : null,
     ...totalsOf(portal, ledger),
     excuses: excusesOfSemester(portal, ledger, semester === current),
   };

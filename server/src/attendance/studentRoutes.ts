@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { attendanceSchema, excuseSchema, newExcuseSchema } from '@portal/contract/attendance';
 import { idParamsSchema, OK, okSchema, semesterSchema } from '@portal/contract/common';
 import { once } from '../platform/http/once';
-import { PreparedJson } from '../platform/http/preparedJson';
+import { PreparedReply } from '../platform/http/preparedReply';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { sendExcuse, withdrawExcuse } from './excuses';
@@ -29,7 +29,7 @@ export function studentRoutes(student: Api, portal: Portal): void {
     async (request, reply) => {
       const attendance = await attendanceOf(portal, request.studentId, request.query.semester);
       // Checking hundreds of records against the schema would cost as much as finding them.
-      new PreparedJson(JSON.stringify(attendance)).send(request, reply);
+      new PreparedReply(JSON.stringify(attendance)).send(request, reply);
       return reply;
     },
   );

@@ -4,7 +4,6 @@ import {
   type Excuse,
   type HeldLesson,
 } from '@portal/contract/attendance';
-import { dayOf } from '@portal/contract/time';
 import type { Subject } from '../academics';
 import { groupBy } from '../platform/groupBy';
 import type { Portal } from '../platform/portal';
@@ -30,7 +29,7 @@ export interface Ledger {
 /** A lesson that was moved after it was marked stays covered by an excuse for its first day. */
 function excuseFor({ clock }: Portal, ledger: Ledger, lessonId: string, ...instants: string[]) {
   if (ledger.excuses.length === 0) return undefined;
-  const days = [...new Set(instants)].map((instant) => dayOf(Date.parse(instant), clock.utcOffset));
+  const days = [...new Set(instants)].map((instant) => clock.dayAt(instant));
   const covering = ledger.excuses.filter((excuse) =>
     days.some((day) => excuseCovers(excuse, lessonId, day)),
   );

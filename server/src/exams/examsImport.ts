@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, isNull, not } from 'drizzle-orm';
-import { dayOf, instantAt, SECOND, toIso, type Day } from '@portal/contract/time';
+import { instantAt, SECOND, toIso, type Day } from '@portal/contract/time';
 import {
   ensureSubjects,
   findGroups,
@@ -88,8 +88,7 @@ export const examsImport = defineImporter({
       )
       .orderBy(exams.cancelled, exams.startsAt)
       .for('update');
-    const dayOfExam = (exam: { startsAt: string }) =>
-      dayOf(Date.parse(exam.startsAt), clock.utcOffset);
+    const dayOfExam = (exam: { startsAt: string }) => clock.dayAt(exam.startsAt);
     const storedOn = groupBy(stored, (exam) => keyOf(exam.subjectId, dayOfExam(exam)));
 
     const counts = { created: 0, updated: 0, unchanged: 0 };

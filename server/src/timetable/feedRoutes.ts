@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { DAY, MINUTE } from '@portal/contract/time';
+import { MINUTE } from '@portal/contract/time';
 import { calendarFeedSchema } from '@portal/contract/timetable';
-import { studentById } from '../academics';
+import { readStudent } from '../academics';
 import { found, PortalError } from '../platform/errors';
 import { once } from '../platform/http/once';
 import { publicUrl } from '../platform/http/publicUrl';
@@ -11,8 +11,7 @@ import type { Routes } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { randomSecret } from '../platform/secrets';
 import { Tally } from '../platform/tally';
-import { calendarFile } from './calendarFile';
-import { entriesOf, HALF_YEAR_DAYS } from './studentLessons';
+import { calendarReplies } from './calendarReplies';
 import { calendarFeeds } from './tables';
 import { timetableCache } from './timetableCache';
 
@@ -23,6 +22,7 @@ const feedPath = (token: string) => `/calendars/${token}/timetable.ics`;
 export function feedRoutes({ open, student }: Routes, portal: Portal): void {
   const { db, clock } = portal;
   const response = { 200: calendarFeedSchema };
+  const calendarOf = calendarReplies(clock);
   const fetches = new Tally(clock, MINUTE);
   const ownFeed = ({ studentId }: FastifyRequest) => eq(calendarFeeds.studentId, studentId);
   const address = (request: FastifyRequest, token?: string) => ({
@@ -71,18 +71,18 @@ export function feedRoutes({ open, student }: Routes, portal: Portal): void {
         response: { 200: z.string() },
       },
     },
-    async ({ params }, reply) => {
+    async (request, reply) => {
+      const { token } = request.params;
       const { studentId } = found(
-        await db.select().from(calendarFeeds).where(eq(calendarFeeds.token, params.token)),
+        await db.select().from(calendarFeeds).where(eq(calendarFeeds.token, token)),
         'calendar',
       );
-      fetches.spend(params.token, FETCHES_PER_MINUTE);
-      const { suspended, locale } = await studentById(db, studentId);
+      fetches.spend(token, FETCHES_PER_MINUTE);
+      const { suspended, locale } = await readStudent(portal, studentId);
       if (suspended) throw new PortalError(403, 'suspended', 'This account is suspended.');
       const sources = await timetableCache(portal).load(studentId);
-      const entries = entriesOf(sources, clock.now() - HALF_YEAR_DAYS * DAY);
-      reply.type('text/calendar; charset=utf-8').header('x-robots-tag', 'noindex');
-      return calendarFile(entries, locale, clock.now());
+      calendarOf(sources, locale).send(request, reply.header('x-robots-tag', 'noindex'));
+      return reply;
     },
   );
 }

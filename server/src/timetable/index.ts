@@ -9,13 +9,8 @@ import { refileLessons } from './refile';
 import { studentRoutes } from './studentRoutes';
 
 export { lessonsDeleting } from './changes';
-export { scheduleExam, type ExamSitting } from './examLessons';
-export {
-  lessonsOfStudent,
-  teachersOfStudent,
-  type StudentLesson,
-  type StudentTeacher,
-} from './studentLessons';
+export { scheduleExam } from './examLessons';
+export { lessonsOfStudent, teachersOfStudent, type StudentLesson } from './studentLessons';
 export { lessons } from './tables';
 
 export const timetableFeature: Feature = (routes, portal) => {

@@ -1,6 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { lessonListSchema, timetableSchema } from '@portal/contract/timetable';
-import { acceptsGzip, type PreparedJson } from '../platform/http/preparedJson';
+import { acceptsGzip, type PreparedReply } from '../platform/http/preparedReply';
 import type { Api } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { replyCache } from './replies';
@@ -15,7 +15,7 @@ export function studentRoutes(student: Api, portal: Portal): void {
   function answer(
     request: FastifyRequest,
     reply: FastifyReply,
-    replyFrom: (sources: Sources) => PreparedJson | Promise<PreparedJson>,
+    replyFrom: (sources: Sources) => PreparedReply | Promise<PreparedReply>,
   ): void {
     const sources = cache.peek(request.studentId);
     const made = sources ? replyFrom(sources) : cache.load(request.studentId).then(replyFrom);

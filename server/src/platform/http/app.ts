@@ -15,7 +15,7 @@ import { bearerToken, unauthorized } from './bearer';
 import { replyWithError } from './errorReplies';
 import { refuseFormsInPlaceOfJson } from './multipart';
 import { forgetOldWrites } from './once';
-import { prepareJsonReads } from './preparedJson';
+import { prepareJsonReads } from './preparedReply';
 import type { Api, Feature } from './types';
 import { refuseUnreadable } from './unreadable';
 import { serveWebApp } from './webApp';

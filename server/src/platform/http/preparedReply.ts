@@ -8,17 +8,18 @@ const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/;
 export const acceptsGzip = ({ headers }: FastifyRequest): boolean =>
   ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
 
-/** A JSON reply with its ETag and compressed form, each computed once however often it is sent. */
-export class PreparedJson {
+/** A reply with its ETag and compressed form, each computed once however often it is sent. */
+export class PreparedReply {
   private body?: Buffer;
   private readonly etag: string;
   private compressed?: Buffer;
 
   constructor(
-    json: string | Buffer,
+    text: string | Buffer,
     private readonly gzipLevel = constants.Z_BEST_SPEED,
+    private readonly type = 'application/json; charset=utf-8',
   ) {
-    this.body = typeof json === 'string' ? Buffer.from(json) : json;
+    this.body = typeof text === 'string' ? Buffer.from(text) : text;
     this.etag = `W/"${hash('sha1', this.body, 'base64url')}"`;
   }
 
@@ -42,7 +43,7 @@ export class PreparedJson {
       reply.status(304);
       return null;
     }
-    reply.type('application/json; charset=utf-8');
+    reply.type(this.type);
     const isSmall = this.body && this.body.length < COMPRESS_FROM_BYTES;
     if (isSmall || !acceptsGzip(request)) {
       return this.body ?? gunzipSync(this.compressed as Buffer);
@@ -69,5 +70,5 @@ export const prepareJsonReads: onSendHookHandler = (request, reply, payload, don
     request.method === 'GET' &&
     reply.statusCode === 200 &&
     String(reply.getHeader('content-type')).startsWith('application/json');
-  done(null, isJsonRead ? new PreparedJson(payload).payloadFor(request, reply) : payload);
+  done(null, isJsonRead ? new PreparedReply(payload).payloadFor(request, reply) : payload);
 };
