@@ -19,7 +19,6 @@ export { studentNoParamsSchema } from './routes';
 export { semesterFinder, semesterOn, semestersOfGroups, type Semester } from './semesters';
 export {
   changeStudent,
-  readStudent,
   selectStudents,
   studentById,
   studentByNo,

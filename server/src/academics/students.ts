@@ -1,10 +1,10 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Locale } from '@portal/contract/common';
 import { nameKey } from '../imports';
-import { isAnyOf } from '../platform/database/queries';
+import { isAnyOf, perDb } from '../platform/database/queries';
 import type { Db, Tx } from '../platform/database/types';
 import { found } from '../platform/errors';
-import { perPortal, type Portal } from '../platform/portal';
+import type { Portal } from '../platform/portal';
 import { isCurrentMembership } from './semesters';
 import { enrolments, groups, students } from './tables';
 
@@ -34,16 +34,12 @@ export const selectStudents = (db: Db, where: SQL | undefined) =>
     .where(where);
 export type StudentRecord = Awaited<ReturnType<typeof selectStudents>>[number];
 
-export const studentById = async (db: Db, id: string): Promise<StudentRecord> =>
-  found(await selectStudents(db, eq(students.id, id)), 'student');
-
-const oneStudentOf = perPortal(({ db }) =>
+const oneStudentOf = perDb((db) =>
   selectStudents(db, eq(students.id, sql.placeholder('id'))).prepare('student'),
 );
 
-/** `studentById` for reads, which spares the planning. Not for use in a transaction. */
-export const readStudent = async (portal: Portal, id: string): Promise<StudentRecord> =>
-  found(await oneStudentOf(portal).execute({ id }), 'student');
+export const studentById = async (db: Db, id: string): Promise<StudentRecord> =>
+  found(await oneStudentOf(db).execute({ id }), 'student');
 
 export const studentByNo = async (db: Db, studentNo: string): Promise<StudentRecord> =>
   found(await selectStudents(db, eq(students.key, nameKey(studentNo))), 'student');

@@ -8,7 +8,7 @@ import {
   tokensSchema,
 } from '@portal/contract/accounts';
 import { OK, okSchema } from '@portal/contract/common';
-import { changeStudent, readStudent, studentById } from '../academics';
+import { changeStudent, studentById } from '../academics';
 import type { Routes } from '../platform/http/types';
 import type { Portal } from '../platform/portal';
 import { changePassword, confirmPassword, signIn } from './credentials';
@@ -77,7 +77,7 @@ export function studentRoutes({ open, student }: Routes, portal: Portal): void {
   student.get(
     '/me',
     { schema: { summary: 'The signed-in student', response: { 200: studentSchema } } },
-    ({ studentId }) => readStudent(portal, studentId),
+    ({ studentId }) => studentById(portal.db, studentId),
   );
 
   student.patch(

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { HOUR, MINUTE, SECOND } from '@portal/contract/time';
 import { subjects } from '../academics';
 import { offerImport } from '../imports';
 import { tellStudents } from '../live';
+import { perDb } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import type { Feature } from '../platform/http/types';
 import { attemptGraded, ownAttempts } from '../quizzes';
@@ -21,6 +22,15 @@ import { showsScores } from './standing';
 import { studentRoutes } from './studentRoutes';
 import { exams } from './tables';
 
+const titledExamOf = perDb((db) =>
+  db
+    .select({ exam: exams, title: subjects.name })
+    .from(exams)
+    .innerJoin(subjects, eq(subjects.id, exams.subjectId))
+    .where(eq(exams.id, sql.placeholder('id')))
+    .prepare('titled_exam'),
+);
+
 export const examsFeature: Feature = ({ student, office }, portal) => {
   // Read now, so that a bad setting stops the start.
   frameDaysOf(portal);
@@ -31,12 +41,7 @@ export const examsFeature: Feature = ({ student, office }, portal) => {
   offerImport(portal, examsImport);
 
   ownAttempts(portal, ATTEMPT_OWNER, async (db, { ownerId }) => {
-    const rows = await db
-      .select({ exam: exams, title: subjects.name })
-      .from(exams)
-      .innerJoin(subjects, eq(subjects.id, exams.subjectId))
-      .where(eq(exams.id, ownerId));
-    const { exam, title } = found(rows, 'exam');
+    const { exam, title } = found(await titledExamOf(db).execute({ id: ownerId }), 'exam');
     return { title, showScore: showsScores(exam), showAnswers: exam.releasedAt !== null };
   });
   portal.events.on(attemptGraded, async (tx, { ownerKind, studentId }) => {

@@ -1,13 +1,14 @@
-import { eq, sql, type Placeholder } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { GradeList } from '@portal/contract/grades';
 import { subjects } from '../academics';
+import { perDb } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
 import { groupBy } from '../platform/groupBy';
-import { perPortal, type Portal } from '../platform/portal';
+import type { Portal } from '../platform/portal';
 import { FAILING_MARK, gpaOf } from './scale';
 import { grades } from './tables';
 
-const selectGrades = (db: Db, studentId: string | Placeholder) =>
+const gradesOf = perDb((db) =>
   db
     .select({
       subjectId: grades.subjectId,
@@ -19,20 +20,17 @@ const selectGrades = (db: Db, studentId: string | Placeholder) =>
     })
     .from(grades)
     .innerJoin(subjects, eq(subjects.id, grades.subjectId))
-    .where(eq(grades.studentId, studentId))
-    .orderBy(subjects.semester, subjects.key);
-export type StudentGrade = Awaited<ReturnType<typeof selectGrades>>[number];
-
-/** By semester, then by subject. */
-export const gradesOfStudent = (db: Db, studentId: string): Promise<StudentGrade[]> =>
-  selectGrades(db, studentId);
-
-const gradesQueryOf = perPortal(({ db }) =>
-  selectGrades(db, sql.placeholder('studentId')).prepare('grades_of_student'),
+    .where(eq(grades.studentId, sql.placeholder('studentId')))
+    .orderBy(subjects.semester, subjects.key)
+    .prepare('grades_of_student'),
 );
 
+/** By semester, then by subject. */
+export const gradesOfStudent = (db: Db, studentId: string) => gradesOf(db).execute({ studentId });
+export type StudentGrade = Awaited<ReturnType<typeof gradesOfStudent>>[number];
+
 export async function transcriptOf(portal: Portal, studentId: string): Promise<GradeList> {
-  const rows = await gradesQueryOf(portal).execute({ studentId });
+  const rows = await gradesOfStudent(portal.db, studentId);
   const list = rows.map(({ subject, ...grade }) => ({
     ...grade,
     subjectName: subject.name,

@@ -8,6 +8,7 @@ import { settleFact } from './facts';
 import { FileStore } from './fileStore';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
+import { oncePer } from './oncePer';
 import { mediaFolder, MIGRATIONS_FOLDER } from './paths';
 import { createSigner, randomSecret, type Signer } from './secrets';
 import { Signals } from './signals';
@@ -31,13 +32,7 @@ export interface Portal {
 }
 
 /** State that a feature keeps for each running server, such as a cache; made on first use. */
-export function perPortal<State>(create: (portal: Portal) => State): (portal: Portal) => State {
-  const states = new WeakMap<Portal, State>();
-  return (portal) => {
-    if (!states.has(portal)) states.set(portal, create(portal));
-    return states.get(portal) as State;
-  };
-}
+export const perPortal = <State>(create: (portal: Portal) => State) => oncePer(create);
 
 async function openInMode(config: Config, url: string | undefined, log: Log): Promise<Database> {
   const database = await openDatabase(config.dataDir, url, log);

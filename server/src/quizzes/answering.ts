@@ -9,7 +9,6 @@ import { questionsOfSet } from './questionSets';
 import { answers, attempts, lateAnswers, type KeyedQuestion } from './tables';
 
 const MAX_CACHED_ATTEMPTS = 50_000;
-const MAX_CACHED_QUESTIONS = 50_000;
 const LOCKED = 423;
 
 /**
@@ -78,16 +77,11 @@ export function answerSaver(portal: Portal) {
   const holders = new KeyedCache<{ studentId: string; questionSetId: string }>({
     max: MAX_CACHED_ATTEMPTS,
   });
-  const sets = new KeyedCache<KeyedQuestion[]>({
-    max: MAX_CACHED_QUESTIONS,
-    sizeOf: (questions) => questions.length,
-  });
 
   return async (studentId: string, attemptId: string, given: Answer): Promise<Answer> => {
     const holder = await holders.get(attemptId, () => attemptById(db, attemptId));
     if (holder.studentId !== studentId) throw notFound('test');
-    const { questionSetId } = holder;
-    const questions = await sets.get(questionSetId, () => questionsOfSet(db, questionSetId));
+    const questions = await questionsOfSet(db, holder.questionSetId);
     const question = questions.find(({ id }) => id === given.questionId);
     if (!question) throw notFound('question');
     const answer = { ...given, choice: [...new Set(given.choice)].sort() };

@@ -1,8 +1,8 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Answer } from '@portal/contract/quizzes';
 import { tellStudents } from '../live';
-import { isAnyOf } from '../platform/database/queries';
+import { isAnyOf, perDb } from '../platform/database/queries';
 import type { Db, Tx } from '../platform/database/types';
 import { found } from '../platform/errors';
 import type { Portal } from '../platform/portal';
@@ -25,14 +25,19 @@ export async function startAttempt(tx: Tx, attempt: NewAttempt): Promise<Attempt
   return found(rows, 'test');
 }
 
-export const selectAttempt = (db: Db, id: string, studentId?: string) =>
-  db
-    .select()
-    .from(attempts)
-    .where(and(eq(attempts.id, id), studentId ? eq(attempts.studentId, studentId) : undefined));
+export const selectAttempt = (db: Db, id: string | Placeholder) =>
+  db.select().from(attempts).where(eq(attempts.id, id));
 
-export const attemptById = async (db: Db, id: string, studentId?: string): Promise<Attempt> =>
-  found(await selectAttempt(db, id, studentId), 'test');
+const oneAttemptOf = perDb((db) => selectAttempt(db, sql.placeholder('id')).prepare('attempt'));
+
+/** With a student named, another's attempt is not found. */
+export async function attemptById(db: Db, id: string, studentId?: string): Promise<Attempt> {
+  const rows = await oneAttemptOf(db).execute({ id });
+  return found(
+    rows.filter((row) => !studentId || row.studentId === studentId),
+    'test',
+  );
+}
 
 /** Oldest first; of every student unless one is named. */
 export const attemptsOfOwners = (
@@ -51,12 +56,17 @@ export const attemptsOfOwners = (
     )
     .orderBy(attempts.startsAt);
 
-export const answersOfAttempt = (db: Db, attemptId: string): Promise<Answer[]> =>
+const answersOf = perDb((db) =>
   db
     .select({ questionId: answers.questionId, choice: answers.choice, savedAt: answers.savedAt })
     .from(answers)
-    .where(eq(answers.attemptId, attemptId))
-    .orderBy(answers.savedAt);
+    .where(eq(answers.attemptId, sql.placeholder('attemptId')))
+    .orderBy(answers.savedAt)
+    .prepare('answers_of_attempt'),
+);
+
+export const answersOfAttempt = (db: Db, attemptId: string): Promise<Answer[]> =>
+  answersOf(db).execute({ attemptId });
 
 export const isHeld = ({ startsAt, heldFrom, heldUntil }: Attempt, now: string): boolean =>
   now < startsAt || (heldFrom !== null && heldFrom <= now && (!heldUntil || now < heldUntil));

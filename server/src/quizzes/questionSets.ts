@@ -1,9 +1,12 @@
 import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { isSameChoice, type Answer, type QuestionInput } from '@portal/contract/quizzes';
 import type { Db, Tx } from '../platform/database/types';
 import { found } from '../platform/errors';
 import { digest } from '../platform/secrets';
 import { questionSets, type KeyedQuestion } from './tables';
+
+const MAX_CACHED_QUESTIONS = 50_000;
 
 const optionId = (index: number) => String.fromCodePoint('a'.charCodeAt(0) + index);
 
@@ -27,9 +30,21 @@ export async function saveQuestionSet(tx: Tx, given: readonly QuestionInput[]): 
   return id;
 }
 
+// A set's id is the digest of its questions, so a copy is never out of date.
+const knownSets = new LRUCache<string, KeyedQuestion[]>({
+  maxSize: MAX_CACHED_QUESTIONS,
+  sizeCalculation: (questions) => questions.length + 1,
+});
+
 /** With their right answers: not for a student's eyes. */
-export const questionsOfSet = async (db: Db, id: string): Promise<KeyedQuestion[]> =>
-  found(await db.select().from(questionSets).where(eq(questionSets.id, id)), 'test').questions;
+export async function questionsOfSet(db: Db, id: string): Promise<KeyedQuestion[]> {
+  const known = knownSets.get(id);
+  if (known) return known;
+  const rows = await db.select().from(questionSets).where(eq(questionSets.id, id));
+  const { questions } = found(rows, 'test');
+  knownSets.set(id, questions);
+  return questions;
+}
 
 /** The share of points won, from 0 to 100. A question counts only when wholly right. */
 export function scoreOf(questions: readonly KeyedQuestion[], given: readonly Answer[]): number {

@@ -1,11 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { TopicTest } from '@portal/contract/study';
+import { perDb } from '../platform/database/queries';
 import type { Db } from '../platform/database/types';
 import { attempts } from '../quizzes';
 import { topicPasses, topicTests, type TestRules } from './tables';
 
 /** One statement, so that an attempt graded meanwhile is never seen without its pass. */
-function prepareStanding(db: Db) {
+const standingOf = perDb((db) => {
   const studentId = sql.placeholder('studentId');
   const { id, state, startsAt, score } = attempts;
   return db
@@ -26,8 +27,7 @@ function prepareStanding(db: Db) {
     .where(eq(topicTests.topicId, sql.placeholder('topicId')))
     .orderBy(startsAt)
     .prepare('topic_standing');
-}
-const statements = new WeakMap<Db, ReturnType<typeof prepareStanding>>();
+});
 
 /** A topic's test and how the student stands with it; null if it has none. */
 export async function standingIn(
@@ -35,9 +35,7 @@ export async function standingIn(
   studentId: string,
   topicId: string,
 ): Promise<(TopicTest & TestRules) | null> {
-  const statement = statements.get(db) ?? prepareStanding(db);
-  statements.set(db, statement);
-  const rows = await statement.execute({ studentId, topicId });
+  const rows = await standingOf(db).execute({ studentId, topicId });
   if (!rows[0]) return null;
   const { rules, passed } = rows[0];
   const made = rows.flatMap(({ attempt }) => attempt ?? []);

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { MINUTE } from '@portal/contract/time';
 import { calendarFeedSchema } from '@portal/contract/timetable';
-import { readStudent } from '../academics';
+import { studentById } from '../academics';
 import { found, PortalError } from '../platform/errors';
 import { once } from '../platform/http/once';
 import { publicUrl } from '../platform/http/publicUrl';
@@ -78,7 +78,7 @@ export function feedRoutes({ open, student }: Routes, portal: Portal): void {
         'calendar',
       );
       fetches.spend(token, FETCHES_PER_MINUTE);
-      const { suspended, locale } = await readStudent(portal, studentId);
+      const { suspended, locale } = await studentById(db, studentId);
       if (suspended) throw new PortalError(403, 'suspended', 'This account is suspended.');
       const sources = await timetableCache(portal).load(studentId);
       calendarOf(sources, locale).send(request, reply.header('x-robots-tag', 'noindex'));

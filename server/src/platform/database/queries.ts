@@ -2,6 +2,7 @@ import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { chunks } from '../chunks';
+import { oncePer } from '../oncePer';
 import type { Db, Tx } from './types';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -18,6 +19,9 @@ export const isAnyOf = (column: SQLWrapper, values: readonly (string | number)[]
  */
 export const listParameter = (name: string): SQL =>
   sql`(select ${sql.placeholder(name)}::text[])::text[]`;
+
+/** A prepared statement that both reads and transactions use. */
+export const perDb = <Statement>(prepare: (db: Db) => Statement) => oncePer(prepare);
 
 /** Makes transactions that name the same thing take turns, on every server. */
 export async function takeTurn(tx: Tx, name: string): Promise<void> {
