@@ -1,9 +1,27 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, Fragment, type ReactNode } from 'react';
+import { Activity, Fragment, memo, useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-function InBrowser({ children }: Readonly<{ children: ReactNode }>) {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+type RestsProps = Readonly<{ children: ReactNode }>;
+
+/** Keeps its last children for as long as it is held. */
+const Holder = memo(
+  function Holder({ children }: RestsProps & Readonly<{ held: boolean }>) {
+    return children;
+  },
+  (_last, next) => next.held,
+);
+
+function InBrowser({ children }: RestsProps) {
+  const focused = useIsFocused();
+  // A resting list crashes on fewer rows, so it gets new ones only once its effects have woken it.
+  const [awake, setAwake] = useState(focused);
+  useEffect(() => setAwake(focused), [focused]);
+  return (
+    <Activity mode={focused ? 'visible' : 'hidden'}>
+      <Holder held={!(focused && awake)}>{children}</Holder>
+    </Activity>
+  );
 }
 
 /**
