@@ -156,6 +156,19 @@ describe('recurrence', () => {
     expect(new Set(rows.map(({ id }) => id)).size).toBe(rows.length);
   });
 
+  test('a single lesson stays the same lesson when a date is added to it', async () => {
+    const [{ id }] = await lessons(event(...TUESDAY));
+    const rows = await lessons(event(...TUESDAY, 'RDATE:20270211T050000Z'));
+    expect(rows.filter((row) => row.id === id)).toMatchObject([{ date: '2027-02-09' }]);
+  });
+
+  test('a change that names an added date without its time is refused', async () => {
+    const series = event(...TUESDAY, 'RDATE:20270211T050000Z');
+    const moved = ['DTSTART:20270212T050000Z', 'DURATION:PT1H'];
+    const change = event('RECURRENCE-ID;VALUE=DATE:20270211', ...moved);
+    expect((await firstProblem(calendar(series, change))).cause).toMatch(/has no time/);
+  });
+
   test('a change to this and future occurrences holds until the next such change', async () => {
     const series = event(...TUESDAY, 'RRULE:FREQ=WEEKLY;COUNT=6', 'LOCATION:408');
     const from = (stamp) => `RECURRENCE-ID;RANGE=THISANDFUTURE:${stamp}T050000Z`;

@@ -81,8 +81,9 @@ const slotOf = ({ parsed }: CalendarEvent) => (parsed.recurrenceid ?? parsed.sta
 
 function checkChange(change: CalendarEvent, series: CalendarEvent | undefined): void {
   const { row, onwards, rule, parsed } = change;
-  if (series?.rule && parsed.recurrenceid?.dateOnly && !series.parsed.start.dateOnly) {
-    throw refuseLine(series.rule, `the RECURRENCE-ID near row ${row} has no time`);
+  const recurrence = series?.rule ?? series?.added[0]?.line;
+  if (recurrence && parsed.recurrenceid?.dateOnly && !series?.parsed.start.dateOnly) {
+    throw refuseLine(recurrence, `the RECURRENCE-ID near row ${row} has no time`);
   }
   if (!onwards) return;
   if (!series) {
@@ -110,11 +111,11 @@ export function occurrencesOf(
 
   const uid = events[0]?.uid;
   const changedSlots = new Set(changes.map(slotOf));
-  // The first occurrence goes by the bare UID only while the event does not recur.
-  const onlySlot = series && !series.rule && series.added.length === 0 && slotOf(series);
+  // Without a rule the event's own start goes by the bare UID, also once dates are added to it.
+  const bareSlot = series && !series.rule && slotOf(series);
   const idAt = (slot: number) => {
     if (!uid) return null;
-    return slot === onlySlot ? uid : `${uid}/${toIso(slot)}`;
+    return slot === bareSlot ? uid : `${uid}/${toIso(slot)}`;
   };
 
   /** The occurrence moves as far as the change moved its own. */
