@@ -17,6 +17,12 @@ function InBrowser({ children }: RestsProps) {
   // A resting list crashes on fewer rows, so it gets new ones only once its effects have woken it.
   const [awake, setAwake] = useState(focused);
   useEffect(() => setAwake(focused), [focused]);
+  // A scroll that ended under cover read as zero, so the list is told again where it stands.
+  useEffect(() => {
+    if (!awake) return;
+    for (const element of document.querySelectorAll('[tabindex="0"]'))
+      if (element.scrollTop > 0) element.dispatchEvent(new Event('scroll'));
+  }, [awake]);
   return (
     <Activity mode={focused ? 'visible' : 'hidden'}>
       <Holder held={!(focused && awake)}>{children}</Holder>
