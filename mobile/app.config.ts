@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: 'Talaba',
   slug: 'student-portal',
   scheme: 'studentportal',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
