@@ -15,7 +15,8 @@ export function SeenNotices() {
     // Today is always the first screen, and a change to another day does not show on it.
     if (!active || concealed || path === '/') return;
     for (const notice of items) {
-      const inView = notice.targetRoute.split('?')[0] === path;
+      // One with a query is about a part of the screen, such as a semester, that may not be shown.
+      const inView = notice.targetRoute === path;
       if (!inView || notice.read || marked.current.has(notice.id)) continue;
       marked.current.add(notice.id);
       markRead(notice);
