@@ -24,7 +24,7 @@ export function useReadingPlace(blockCount: number, place: SavedPlace) {
     timer: undefined as ReturnType<typeof setTimeout> | undefined,
   }));
   const heights = () => Array.from({ length: blockCount }, (_, index) => page.heights[index] ?? 0);
-  const allMeasured = () => page.heights.length >= blockCount;
+  const allMeasured = () => Object.keys(page.heights).length >= blockCount;
 
   function reportPlace() {
     if (allMeasured()) report(placeInLecture(heights(), page.offset, page.viewport));
