@@ -2,7 +2,6 @@ import { defineStrings } from './defineStrings';
 
 export const attendance = defineStrings({
   en: {
-    semester: 'Semester',
     markedUpTo: 'marked up to {{day}}',
     attended: 'Attended',
     percentAttended: '{{percent}}% attended',
@@ -118,7 +117,6 @@ export const attendance = defineStrings({
     },
   },
   ru: {
-    semester: 'Семестр',
     markedUpTo: 'отметки по {{day}}',
     attended: 'Посещено',
     percentAttended: 'посещено {{percent}}%',
@@ -241,7 +239,6 @@ export const attendance = defineStrings({
     },
   },
   uz: {
-    semester: 'Semestr',
     markedUpTo: '{{day}}gacha belgilangan',
     attended: 'Qatnashgan',
     percentAttended: '{{percent}}% qatnashgan',

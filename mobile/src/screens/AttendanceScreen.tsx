@@ -5,16 +5,16 @@ import { EXCUSE_STATES, type Attendance } from '@portal/contract/attendance';
 import { AppText } from '@/components/AppText';
 import { SemesterSummary } from '@/components/attendance/SemesterSummary';
 import { SubjectCard } from '@/components/attendance/SubjectCard';
-import { Chips } from '@/components/Chips';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
+import { SemesterChips } from '@/components/SemesterChips';
 import { TopFirst } from '@/components/TopFirst';
 import { useAttendance } from '@/hooks/useAttendance';
 import { useFormat } from '@/hooks/useFormat';
 import { useUnsentExcuses } from '@/hooks/useUnsentExcuses';
-import { dotted } from '@/utils/attendance/wording';
+import { dotted } from '@/utils/dotted';
 
 function ExcusesLink({ attendance }: Readonly<{ attendance: Attendance | undefined }>) {
   const { t } = useTranslation();
@@ -45,7 +45,6 @@ export function AttendanceScreen() {
   const { read, current } = useAttendance(chosen);
   const attendance = read.data;
   const semester = chosen ?? current?.semester;
-  const nameOf = (number: number) => t('common.semester', { number });
 
   return (
     <Screen
@@ -54,7 +53,7 @@ export function AttendanceScreen() {
       read={read}
       title={t('navigation.attendance')}
       subtitle={dotted([
-        semester !== undefined && nameOf(semester),
+        semester !== undefined && t('common.semester', { number: semester }),
         attendance?.markedUpTo &&
           t('attendance.markedUpTo', { day: format.day(attendance.markedUpTo) }),
       ])}
@@ -69,10 +68,8 @@ export function AttendanceScreen() {
       }
     >
       {current && current.semesters.length > 1 && (
-        <Chips
-          testID="semester"
-          label={t('attendance.semester')}
-          options={current.semesters.map((value) => ({ value, label: nameOf(value) }))}
+        <SemesterChips
+          semesters={current.semesters}
           value={chosen ?? current.semester}
           onChange={setChosen}
         />

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { StatusBadge } from '@/components/StatusBadge';
-import { SemesterChips } from '@/components/study/SemesterChips';
+import { SemesterChips } from '@/components/SemesterChips';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { useFormat } from '@/hooks/useFormat';
 import { gradesRead } from '@/store/reads/grades';

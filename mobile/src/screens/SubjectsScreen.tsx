@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Screen } from '@/components/Screen';
-import { SemesterChips } from '@/components/study/SemesterChips';
+import { SemesterChips } from '@/components/SemesterChips';
 import { useCachedRead } from '@/hooks/useCachedRead';
 import { subjectsRead } from '@/store/reads/study';
 

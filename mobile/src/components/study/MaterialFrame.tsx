@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OpenMaterial, Progress } from '@portal/contract/study';
 import type { SavedPlace } from '@/hooks/useProgress';
+import { dotted } from '@/utils/dotted';
 import { ErrorBanner } from '../ErrorBanner';
 import { ScreenFrame, type FrameProps } from '../ScreenFrame';
 import { Spinner } from '../Spinner';
@@ -34,7 +35,7 @@ export function MaterialFrame({ material, place, children, ...frame }: MaterialF
       {...frame}
       testID="material-screen"
       title={material.title}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      subtitle={dotted(subtitle)}
     >
       <View className="px-4">
         <ErrorBanner code={place.errorCode} />

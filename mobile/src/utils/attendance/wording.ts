@@ -40,8 +40,6 @@ export function statusOfSubject(t: TFunction, { barred, atRisk }: SubjectAttenda
   return barred || atRisk ? statusOf(t, barred ? 'barred' : 'atRisk') : undefined;
 }
 
-export { dotted };
-
 /** The category in the student's language, then the text as it was written. */
 export function reasonText(t: TFunction, category?: ReasonCategory, text?: string | null): string {
   const named = text ? categoryNamedBy(text) : undefined;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Chips } from '../Chips';
+import { Chips } from './Chips';
 
 type SemesterChipsProps = Readonly<{
   semesters: readonly number[];
