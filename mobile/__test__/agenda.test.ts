@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@portal/contract/time';
 import { agendaAt, lastTurn, moveBetween, nextLessonsOf } from '@/utils/timetable/agenda';
 import { scheduleOf } from '@/utils/timetable/schedule';
 import { timelineOf } from '@/utils/timetable/timeline';
-import { monthGrid, nearness, weekOf } from '@/utils/timetable/weeks';
+import { weeksOfMonth, nearness, weekOf } from '@/utils/timetable/weeks';
 import { UniversityClock } from '@/utils/universityClock';
 import { at, lessonAt, TASHKENT, timetableOf } from './support/timetables';
 
@@ -128,6 +128,6 @@ test.each([
 test('Sunday shows only when it has lessons, and a month has whole weeks', () => {
   expect(weekOf(schedule([]), '2027-02-14').at(-1)).toBe('2027-02-13');
   expect(weekOf(schedule([lessonAt('2027-02-14 10:00')]), '2027-02-09').at(-1)).toBe('2027-02-14');
-  const may = monthGrid('2027-05-20').flat();
+  const may = weeksOfMonth('2027-05-20').flat();
   expect([may[0], may.at(-1)]).toEqual(['2027-04-26', '2027-06-06']);
 });

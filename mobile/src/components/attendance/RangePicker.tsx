@@ -8,9 +8,9 @@ import { useToday } from '@/hooks/useNow';
 import { extendRange, type DayRange } from '@/utils/attendance/range';
 import { scopeText } from '@/utils/attendance/wording';
 import { dotted } from '@/utils/dotted';
-import { monthGrid } from '@/utils/timetable/weeks';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { MonthGrid } from '../MonthGrid';
 import { RoundButton } from '../RoundButton';
 
 const MAX_SCALE = 1.3;
@@ -67,7 +67,6 @@ export function RangePicker(props: RangePickerProps) {
   const format = useFormat();
   const today = useToday();
   const [month, setMonth] = useState(firstOfMonth(range?.from ?? today));
-  const weeks = monthGrid(month);
   const count = absenceDays.filter((day) => range && range.from <= day && day <= range.to).length;
   return (
     <Card className="gap-0.5 px-1 py-2 max-[360px]:-mx-4">
@@ -86,24 +85,10 @@ export function RangePicker(props: RangePickerProps) {
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </View>
-      <View aria-hidden className="flex-row">
-        {weeks[0]?.map((day) => (
-          <AppText key={day} size="caption" tone="muted" className="flex-1 text-center">
-            {format.dayTitle(day, 'shortWeekday')}
-          </AppText>
-        ))}
-      </View>
-      {weeks.map((week) => (
-        <View key={week[0]} className="flex-row">
-          {week.map((day) =>
-            firstOfMonth(day) === month ? (
-              <RangeDay key={day} day={day} today={today} {...props} />
-            ) : (
-              <View key={day} className="flex-1 border border-transparent" />
-            ),
-          )}
-        </View>
-      ))}
+      <MonthGrid
+        month={month}
+        renderDay={(day) => <RangeDay day={day} today={today} {...props} />}
+      />
       <View testID="range-summary" aria-live="polite" className="px-3 pt-2 pb-1">
         {range && (
           <AppText size="small" strong>

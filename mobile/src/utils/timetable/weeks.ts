@@ -22,7 +22,7 @@ export const weeksBetween = (from: Day, to: Day): number =>
   daysBetween(mondayOf(from), mondayOf(to)) / 7;
 
 /** The whole weeks, Monday to Sunday, that a day's month touches. */
-export function monthGrid(day: Day): Day[][] {
+export function weeksOfMonth(day: Day): Day[][] {
   const first = firstOfMonth(day);
   const rows = weeksBetween(first, lastOfMonth(day)) + 1;
   return Array.from({ length: rows }, (_, row) => daysFrom(addDays(mondayOf(first), row * 7), 7));
