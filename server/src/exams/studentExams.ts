@@ -1,9 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { canBeBarred, FAILURES_THAT_LOCK, isAhead, type Exam } from '@portal/contract/exams';
-import { attends, memberships, subjects, type Subject } from '../academics';
+import { attends, memberships, subjects, type Membership, type Subject } from '../academics';
 import { isBarred } from '../attendance';
 import { hasUsablePhoto } from '../faces';
 import { listParameter } from '../platform/database/queries';
+import type { Db } from '../platform/database/types';
 import { found } from '../platform/errors';
 import { perPortal, type Portal } from '../platform/portal';
 import { attempts } from '../quizzes';
@@ -13,41 +14,45 @@ import { exams, sittings } from './tables';
 
 type Row = Standing & { subject: Subject; hasPhoto: boolean };
 
-/** The exams of the student's groups, and those at which they have a sitting. */
-const candidatesOf = perPortal(({ db }) => {
-  const studentId = sql.placeholder('studentId');
-  return db
+const STUDENT = sql.placeholder('studentId');
+
+const selectRows = (db: Db) =>
+  db
     .select({
       exam: exams,
       subject: subjects,
       sitting: sittings,
       attempt: ATTEMPT_FIELDS,
-      hasPhoto: hasUsablePhoto(studentId),
+      hasPhoto: hasUsablePhoto(STUDENT),
     })
     .from(exams)
     .innerJoin(subjects, eq(subjects.id, exams.subjectId))
-    .leftJoin(sittings, and(eq(sittings.examId, exams.id), eq(sittings.studentId, studentId)))
-    .leftJoin(attempts, eq(attempts.id, sittings.testId))
+    .leftJoin(sittings, and(eq(sittings.examId, exams.id), eq(sittings.studentId, STUDENT)))
+    .leftJoin(attempts, eq(attempts.id, sittings.testId));
+
+const candidatesOf = perPortal(({ db }) => ({
+  /** The exams of the student's groups, and those at which they have a sitting. */
+  all: selectRows(db)
     .where(
       sql`${exams.id} in (
         select offered.id from ${exams} as offered
           join ${subjects} as taught on taught.id = offered.subject_id
           where taught.group_id = any(${listParameter('groupIds')})
-        union select own.exam_id from ${sittings} as own where own.student_id = ${studentId})`,
+        union select own.exam_id from ${sittings} as own where own.student_id = ${STUDENT})`,
     )
     .orderBy(exams.startsAt, exams.id)
-    .prepare('exams_of_student');
-});
+    .prepare('exams_of_student'),
+  one: selectRows(db)
+    .where(eq(exams.id, sql.placeholder('examId')))
+    .prepare('exam_of_student'),
+}));
 
-async function rowsOf(portal: Portal, studentId: string): Promise<Row[]> {
-  const { enrolments, groupIds } = await memberships(portal).get(studentId);
-  const rows = await candidatesOf(portal).execute({ studentId, groupIds });
-  return rows.filter(
+const ownOf = (rows: Row[], { enrolments }: Membership) =>
+  rows.filter(
     ({ exam, subject, sitting }) =>
       sitting !== null ||
       (!exam.isRetake && attends(enrolments, { subject, subgroup: null, at: endOf(exam) })),
   );
-}
 
 function obstacleOf({ exam, sitting, hasPhoto }: Row): Exam['obstacle'] {
   if (isLocked(sitting)) return 'locked';
@@ -77,13 +82,21 @@ function asSeen(portal: Portal, row: Row): Exam {
 }
 
 /** Leaves bars by attendance out, since each takes a reckoning of the whole semester. */
-export const examsOfStudent = async (portal: Portal, studentId: string): Promise<Exam[]> =>
-  (await rowsOf(portal, studentId)).map((row) => asSeen(portal, row));
+export async function examsOfStudent(portal: Portal, studentId: string): Promise<Exam[]> {
+  const membership = await memberships(portal).get(studentId);
+  const rows = await candidatesOf(portal).all.execute({ studentId, groupIds: membership.groupIds });
+  return ownOf(rows, membership).map((row) => asSeen(portal, row));
+}
 
 /** The exam, or a 404 unless it is the student's. */
-export async function examOfStudent(portal: Portal, studentId: string, id: string): Promise<Exam> {
-  const own = (await examsOfStudent(portal, studentId)).filter((each) => each.id === id);
-  const exam = found(own, 'exam');
+export async function examOfStudent(
+  portal: Portal,
+  studentId: string,
+  examId: string,
+): Promise<Exam> {
+  const membership = await memberships(portal).get(studentId);
+  const rows = await candidatesOf(portal).one.execute({ studentId, examId });
+  const exam = asSeen(portal, found(ownOf(rows, membership), 'exam'));
   const barred = canBeBarred(exam) && (await isBarred(portal, studentId, exam.subjectId));
   return barred ? { ...exam, obstacle: 'barred' } : exam;
 }
