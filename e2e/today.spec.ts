@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '../contract/src/time';
 import {
   cutOffApi,
+  DEMO_STUDENT,
   expect,
   expectAccessible,
   NOW,
@@ -92,6 +93,12 @@ test('a room changed by the office shows on an open Today, and its notice opens 
   await expect(page.getByTestId('lesson-details')).toContainText('408 → 212');
   await expect.poll(async () => (await ok(student.get('/notifications'))).unread).toBe(0);
 
+  await page.getByTestId('close-sheet').click();
+  await page.getByTestId('tab-more').click();
+  await page.getByTestId('more-notifications').click();
+  await page.getByTestId('notification').click();
+  await expect(page.getByTestId('lesson-details')).toContainText('408 → 212');
+
   await page.goto(`${uni.url}/app/?lesson=${student.lessons[0].id}`);
   await expect(page.getByTestId('lesson-details')).toContainText('408 → 212');
   await expectAccessible(page);
@@ -181,4 +188,16 @@ test('the sheet steps and swipes through weeks, jumps to a date and returns to t
   await expect(title).toHaveText('8–13 February');
   await page.getByTestId('close-sheet').click();
   await expect(page.getByTestId('timetable-sheet')).toBeHidden();
+
+  await page.getByTestId('next-card').click();
+  await expect(page.getByTestId('lesson-details')).toBeVisible();
+  await expect(page.getByTestId('back-to-week')).toBeHidden();
+});
+
+test('a day that is chosen in a scrolled week shows from its top', async ({ page, uni }) => {
+  await signIn(page, uni, DEMO_STUDENT, '/?day=2027-02-15');
+  await page.getByTestId('lessons-on-2027-02-20').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('lessons-on-2027-02-16')).not.toBeInViewport();
+  await page.getByTestId('day-2027-02-16').click();
+  await expect(page.getByRole('heading', { name: 'Tuesday, 16 February' })).toBeInViewport();
 });

@@ -4,6 +4,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { signIn } from '@/services/account';
 import { boot } from '@/services/boot';
 import { changeSettings } from '@/services/preferences';
+import { store } from '@/store';
 import { installFakeNetwork, signedIn } from './support/fakeNetwork';
 import { at, lessonAt, timetableOf } from './support/timetables';
 
@@ -68,9 +69,11 @@ test('a tap that launches the app opens its screen, with Today behind it', async
   expect(screen.getByTestId('next-card')).toHaveTextContent(/Algebra/);
 });
 
-test('a tapped lesson reminder that launches the app names its lesson to Today', async () => {
+test('a tapped lesson reminder that launches the app opens its lesson over Today', async () => {
   await launch({ tapped: '/?lesson=algebra' });
-  expect(screen).toHavePathnameWithParams('/?lesson=algebra');
+  expect(store.getState().timetableSheet).toEqual({ open: true, lessonId: 'algebra' });
+  expect(screen).toHavePathname('/');
+  expect(screen.getSearchParams().lesson).toBeUndefined();
   expect(router.canGoBack()).toBe(false);
 });
 

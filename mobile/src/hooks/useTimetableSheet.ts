@@ -1,14 +1,28 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { daySchema } from '@portal/contract/common';
 import type { Day } from '@portal/contract/time';
+import { store } from '@/store';
+import { lessonShown, sheetClosed, sheetShown } from '@/store/timetableSheet';
+import { useAppState } from './useAppState';
 
-// The sheet's state is in Today's address, so that a notification or a link can open it.
+type SheetLink = { day?: string; lesson?: string };
 
-export const showLesson = (lessonId: string | undefined) => router.setParams({ lesson: lessonId });
-export const showDay = (day: Day) => router.setParams({ day, lesson: undefined });
-export const closeSheet = () => router.setParams({ day: undefined, lesson: undefined });
+export const showLesson = (lessonId: string) => void store.dispatch(lessonShown(lessonId));
+export const showDay = (day: Day) => void store.dispatch(sheetShown({ day }));
+export const closeSheet = () => void store.dispatch(sheetClosed());
 
-export function useTimetableSheet(): { day?: Day; lessonId?: string } {
-  const { day, lesson } = useLocalSearchParams<{ day?: string; lesson?: string }>();
-  return { day: daySchema.safeParse(day).data, lessonId: lesson };
+/** Whether the sheet is open. A notification or a link opens it through Today's address. */
+export function useTimetableSheet(): boolean {
+  const link = useLocalSearchParams<SheetLink>();
+  const navigation = useNavigation<{ setParams(link: SheetLink): void }>();
+  useEffect(() => {
+    const view = { day: daySchema.safeParse(link.day).data, lessonId: link.lesson };
+    if (!view.day && !view.lessonId) return;
+    store.dispatch(sheetShown(view));
+    // So that the same link opens it again.
+    navigation.setParams({ day: undefined, lesson: undefined });
+  }, [link.day, link.lesson, navigation]);
+  const open = useAppState((state) => state.timetableSheet.open);
+  return useIsFocused() && open;
 }

@@ -9,6 +9,7 @@ import { copiesSlice, type Read } from './copies';
 import { outboxSlice } from './outbox';
 import { remindersSlice } from './reminders';
 import { settingsSlice } from './settings';
+import { timetableSheetSlice } from './timetableSheet';
 
 export const store = configureStore({
   reducer: {
@@ -17,6 +18,7 @@ export const store = configureStore({
     copies: copiesSlice.reducer,
     outbox: outboxSlice.reducer,
     reminders: remindersSlice.reducer,
+    timetableSheet: timetableSheetSlice.reducer,
     api: api.reducer,
   },
   // A read carries its schema, and a semester is too large to walk on every action.

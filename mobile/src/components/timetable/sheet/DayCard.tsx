@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Day } from '@portal/contract/time';
@@ -17,7 +18,7 @@ type DayCardProps = Readonly<{
   lessons?: readonly TimedLesson[];
 }>;
 
-export function DayCard({ schedule, agenda, day, ...props }: DayCardProps) {
+export const DayCard = memo(function DayCard({ schedule, agenda, day, ...props }: DayCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const lessons = props.lessons ?? schedule.lessonsOn(day);
@@ -45,4 +46,4 @@ export function DayCard({ schedule, agenda, day, ...props }: DayCardProps) {
       )}
     </View>
   );
-}
+});

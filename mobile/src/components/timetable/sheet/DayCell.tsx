@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Day } from '@portal/contract/time';
@@ -18,7 +19,8 @@ type DayCellProps = Readonly<{
 }>;
 
 /** A day of the strip or the month, with a dot for each lesson. */
-export function DayCell({ schedule, day, today, chosen, withWeekday, onPress }: DayCellProps) {
+export const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { schedule, day, today, chosen, withWeekday, onPress } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const count = schedule.lessonsOn(day).filter(isHeld).length;
@@ -55,4 +57,4 @@ export function DayCell({ schedule, day, today, chosen, withWeekday, onPress }: 
       </View>
     </Pressable>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '@portal/contract/time';
+import { useAppState } from '@/hooks/useAppState';
 import type { CachedRead } from '@/hooks/useCachedRead';
 import { useAgenda } from '@/hooks/useSchedule';
 import { closeSheet, showDay } from '@/hooks/useTimetableSheet';
@@ -10,14 +11,11 @@ import { LessonDetails } from './LessonDetails';
 import { MonthPicker } from './MonthPicker';
 import { WeekView } from './WeekView';
 
-type TimetableSheetProps = Readonly<{
-  read: CachedRead<unknown>;
-  schedule: Schedule;
-  day?: Day;
-  lessonId?: string;
-}>;
+export type TimetableSheetProps = Readonly<{ read: CachedRead<unknown>; schedule: Schedule }>;
 
-function SheetContent({ read, schedule, day, lessonId }: TimetableSheetProps) {
+function SheetContent({ read, schedule }: TimetableSheetProps) {
+  const day = useAppState((state) => state.timetableSheet.day);
+  const lessonId = useAppState((state) => state.timetableSheet.lessonId);
   const agenda = useAgenda(schedule);
   const [picking, setPicking] = useState(false);
   const lesson = schedule.lessons.find(({ id }) => id === lessonId);

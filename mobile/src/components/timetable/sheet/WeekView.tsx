@@ -98,9 +98,9 @@ export function WeekView({ read, schedule, agenda, day, onPickDate }: WeekViewPr
         </SwipeArea>
         <ReadStatus read={read} onBrand />
       </View>
-      <SheetBody key={day}>
+      <SheetBody scrollKey={day}>
         <SwipeArea onSwipe={step}>
-          <TopFirst count={2}>
+          <TopFirst key={monday} count={2}>
             {listed.map((each) => (
               <DayCard key={each} schedule={schedule} agenda={agenda} day={each} />
             ))}
