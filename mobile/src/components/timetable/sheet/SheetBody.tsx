@@ -12,7 +12,12 @@ type SheetBodyProps = Readonly<{
 
 export function SheetBody({ scrollKey, children }: SheetBodyProps) {
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [scrollKey]);
+  const shownKey = useRef(scrollKey);
+  useEffect(() => {
+    if (shownKey.current === scrollKey) return;
+    shownKey.current = scrollKey;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_PADDING;
   return (
     <BottomSheetScrollView ref={scroller} tabIndex={0}>
